@@ -1,0 +1,33 @@
+import { defineConfig } from "vitest/config";
+
+// A test file's suffix says what it needs, and so which suite it is in.
+const SUFFIXES = ["api", "process", "cluster", "strace", "ffmpeg", "corpus"];
+const roots = "{apps/server,apps/listen,packages/*}/src/**/__tests__/**";
+
+function project(name, include, exclude = []) {
+  return {
+    test: {
+      name,
+      include,
+      exclude,
+      testTimeout: 60_000,
+      hookTimeout: 60_000,
+      expect: { poll: { timeout: 20_000 } },
+    },
+  };
+}
+
+export default defineConfig({
+  test: {
+    projects: [
+      project(
+        "unit",
+        [`${roots}/*.test.ts`, "scripts/__tests__/*.test.js"],
+        SUFFIXES.map((suffix) => `**/*.${suffix}.test.ts`),
+      ),
+      ...SUFFIXES.map((suffix) =>
+        project(suffix, [`${roots}/*.${suffix}.test.ts`]),
+      ),
+    ],
+  },
+});
