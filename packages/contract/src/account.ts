@@ -1,0 +1,59 @@
+import { object, type InferType } from "yup";
+
+import { line, optionalLine } from "./common";
+
+export interface User {
+  id: string;
+  email: string;
+  /** Empty until the first-run questions are answered. */
+  displayName: string;
+  artistName: string;
+  /** The address of the artist's public streaming profile. */
+  streamingProfileId: string | null;
+  artAllowanceUsed: number;
+  allowanceMonth: string;
+  blockedUserIds: string[];
+  createdAt: string;
+}
+
+export interface SignIn {
+  token: string;
+  user: User;
+}
+
+export const ACCOUNT_LIMITS = {
+  email: 254,
+  displayName: 40,
+  artistName: 80,
+  profileUrl: 500,
+} as const;
+
+const email = line("E-mail", ACCOUNT_LIMITS.email)
+  .lowercase()
+  .required("Enter your e-mail address")
+  .email("That does not look like an e-mail address");
+
+export const codeRequestSchema = object({ email });
+
+export const verifySchema = object({
+  email,
+  code: line("Code", 20)
+    .transform((code: unknown) =>
+      typeof code === "string" ? code.replace(/[\s-]/g, "") : code,
+    )
+    .required("Enter the code")
+    .matches(/^\d{6}$/, "The code has six digits"),
+});
+
+export const profilePatchSchema = object({
+  displayName: line("Display name", ACCOUNT_LIMITS.displayName).min(
+    1,
+    "Enter a display name",
+  ),
+  artistName: line("Artist name", ACCOUNT_LIMITS.artistName).min(
+    1,
+    "Enter an artist name",
+  ),
+  streamingProfileId: optionalLine("Profile link", ACCOUNT_LIMITS.profileUrl),
+});
+export type ProfilePatch = InferType<typeof profilePatchSchema>;

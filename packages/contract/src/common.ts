@@ -1,0 +1,66 @@
+import { number, object, string, type StringSchema } from "yup";
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export interface ErrorBody {
+  error: { code: string; message: string; fields?: Record<string, string> };
+}
+
+export const PAGE_SIZE = { default: 50, max: 200 } as const;
+
+export const pageQuerySchema = object({
+  cursor: string().max(500),
+  limit: number()
+    .integer()
+    .min(1)
+    .max(PAGE_SIZE.max)
+    .default(PAGE_SIZE.default),
+});
+
+/** A client may choose a record's id, so that queued edits can name it. */
+export const idSchema = string().matches(
+  /^[\w-]{16,40}$/,
+  "An id is 16 to 40 letters, digits, dashes or underscores",
+);
+
+/** Counts code points, so that an emoji is one character and not two. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Text that keeps its line breaks and outer spaces. */
+export function longText(label: string, max: number): StringSchema {
+  return string()
+    .label(label)
+    .typeError(`${label} must be text`)
+    .test(
+      "length",
+      `${label} can be at most ${max} characters`,
+      (text) => !text || text.length <= max || countCharacters(text) <= max,
+    )
+    .test(
+      "nul",
+      `${label} cannot contain a NUL character`,
+      (text) => !text?.includes("\0"),
+    );
+}
+
+/** One line: pasted line breaks and tabs become spaces, outer spaces go. */
+export function line(label: string, max: number): StringSchema {
+  return longText(label, max).transform((text: unknown) =>
+    typeof text === "string" ? text.replace(/[\r\n\t]+/g, " ").trim() : text,
+  );
+}
+
+/** One line that may be left out; blank is stored as none. */
+export function optionalLine(
+  label: string,
+  max: number,
+): StringSchema<string | null | undefined> {
+  return line(label, max)
+    .transform((text: unknown) => (text === "" ? null : text))
+    .nullable();
+}

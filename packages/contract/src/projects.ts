@@ -1,0 +1,57 @@
+import { number, object, type InferType } from "yup";
+
+import { idSchema, line, optionalLine, pageQuerySchema } from "./common";
+import type { Stage } from "./versions";
+
+export interface Project {
+  id: string;
+  ownerId: string;
+  title: string;
+  genre: string | null;
+  bpm: number | null;
+  key: string | null;
+  artworkUrl: string | null;
+  /** A small square of the artwork, for rows and the lock screen. */
+  thumbnailUrl: string | null;
+  currentVersionId: string | null;
+  currentVersion: { number: number; label: string; stage: Stage } | null;
+  /** Everything that deleting the project destroys, deleted versions too. */
+  versionCount: number;
+  nextVersionNumber: number;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export const PROJECT_LIMITS = {
+  title: 120,
+  genre: 60,
+  key: 40,
+  minBpm: 20,
+  maxBpm: 300,
+  search: 200,
+} as const;
+
+const bpmRange = `BPM is a number from ${PROJECT_LIMITS.minBpm} to ${PROJECT_LIMITS.maxBpm}`;
+const title = line("Title", PROJECT_LIMITS.title).min(1, "Enter a title");
+
+export const projectPatchSchema = object({
+  title,
+  genre: optionalLine("Genre", PROJECT_LIMITS.genre),
+  bpm: number()
+    .typeError(bpmRange)
+    .min(PROJECT_LIMITS.minBpm, bpmRange)
+    .max(PROJECT_LIMITS.maxBpm, bpmRange)
+    .nullable(),
+  key: optionalLine("Key", PROJECT_LIMITS.key),
+  currentVersionId: idSchema,
+});
+export type ProjectPatch = InferType<typeof projectPatchSchema>;
+
+export const newProjectSchema = projectPatchSchema
+  .omit(["currentVersionId"])
+  .shape({ id: idSchema, title: title.required("Enter a title") });
+export type NewProject = InferType<typeof newProjectSchema>;
+
+export const projectQuerySchema = pageQuerySchema.shape({
+  q: line("Search", PROJECT_LIMITS.search),
+});
