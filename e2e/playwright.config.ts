@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumOptions } from "@mixver/testkit/chromium";
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: 1,
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
+  projects: [
+    { name: "browser", testIgnore: "*.{mpris,corpus}.spec.ts" },
+    { name: "mpris", testMatch: "*.mpris.spec.ts" },
+    { name: "corpus", testMatch: "*.corpus.spec.ts" },
+  ],
+});
