@@ -1,0 +1,3 @@
+export function ProfileLinkSetting(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CollectionList(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CommentHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlaybackSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlayerHost(): null {
+  return null;
+}

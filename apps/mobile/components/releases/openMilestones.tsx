@@ -1,0 +1,3 @@
+export function OpenMilestones(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UploadStrip(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useCommentMarkers(_versionId: string): number[] {
+  return [];
+}

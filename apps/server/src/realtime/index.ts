@@ -1,0 +1,1 @@
+export function attachRealtime(..._args: unknown[]): void {}

@@ -1,0 +1,1 @@
+export type ArtTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type VersionTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export function artRoutes(..._args: unknown[]): void {}

@@ -1,0 +1,1 @@
+export function blockRoutes(..._args: unknown[]): void {}

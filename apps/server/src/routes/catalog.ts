@@ -1,0 +1,1 @@
+export function catalogRoutes(..._args: unknown[]): void {}

@@ -1,0 +1,1 @@
+export function collectionRoutes(..._args: unknown[]): void {}

@@ -1,0 +1,1 @@
+export function commentRoutes(..._args: unknown[]): void {}

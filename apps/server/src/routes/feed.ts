@@ -1,0 +1,1 @@
+export function feedRoutes(..._args: unknown[]): void {}

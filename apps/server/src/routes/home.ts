@@ -1,0 +1,1 @@
+export function homeRoutes(..._args: unknown[]): void {}

@@ -1,0 +1,1 @@
+export function linkRoutes(..._args: unknown[]): void {}

@@ -1,0 +1,1 @@
+export function loudnessRoutes(..._args: unknown[]): void {}

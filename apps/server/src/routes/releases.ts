@@ -1,0 +1,1 @@
+export function releaseRoutes(..._args: unknown[]): void {}

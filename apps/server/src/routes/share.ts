@@ -1,0 +1,1 @@
+export function shareRoutes(..._args: unknown[]): void {}

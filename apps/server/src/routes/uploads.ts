@@ -1,0 +1,1 @@
+export function uploadRoutes(..._args: unknown[]): void {}

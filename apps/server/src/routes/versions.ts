@@ -1,0 +1,1 @@
+export function versionRoutes(..._args: unknown[]): void {}
