@@ -1,0 +1,2 @@
+// Only Android's widget calls back into the app; see the twin.
+export {};
