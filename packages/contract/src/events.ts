@@ -1,0 +1,45 @@
+// The listening page imports this file, so it takes only types from the rest.
+import type { Comment, CommentNotice } from "./comments";
+import type { SharedComment } from "./sharing";
+
+/** The handshake's `auth`: the owner's sign-in token, or a listener's link. */
+export type SocketAuth = { token: string } | { linkId: string };
+
+/** The `connect_error` message for a token or link that does not stand. */
+export const SOCKET_REFUSED = "refused";
+
+export const SOCKET_LIMITS = {
+  messageBytes: 1024,
+  messagesPerMinute: 300,
+  versionRooms: 50,
+} as const;
+
+export type VersionRoom = `version:${string}`;
+
+export function versionRoom(versionId: string): VersionRoom {
+  return `version:${versionId}`;
+}
+
+export interface RemovedComment {
+  id: string;
+  versionId: string;
+}
+
+export interface OwnerRequests {
+  join: (room: VersionRoom, answer: (joined: boolean) => void) => void;
+  leave: (room: VersionRoom) => void;
+}
+
+export interface OwnerEvents {
+  /** To the version's room. */
+  "comment:new": (comment: Comment) => void;
+  /** To every socket of the owner, as is `comment:deleted`. */
+  "comment:notice": (notice: CommentNotice) => void;
+  "comment:deleted": (removed: RemovedComment) => void;
+}
+
+/** A listener whose link ends is disconnected by the server. */
+export interface ListenerEvents {
+  "comment:new": (comment: SharedComment) => void;
+  "comment:deleted": (removed: Pick<RemovedComment, "id">) => void;
+}
