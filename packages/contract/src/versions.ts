@@ -1,6 +1,21 @@
-import { number, object, string, type InferType } from "yup";
+import {
+  array,
+  boolean,
+  number,
+  object,
+  string,
+  type InferType,
+  type StringSchema,
+} from "yup";
 
-import { idSchema, line, longText } from "./common";
+import {
+  countCharacters,
+  idSchema,
+  line,
+  longText,
+  pageQuerySchema,
+  type Page,
+} from "./common";
 
 export const STAGES = ["Mix", "Master", "Released"] as const;
 export type Stage = (typeof STAGES)[number];
@@ -48,8 +63,12 @@ export interface Version {
   loudness: Loudness | null;
   /** The number of an earlier version with the very same bytes. */
   sameAudioAs: number | null;
+  /** The nearest earlier version that is ready and not deleted. */
+  previous: Pick<Version, "number" | "durationSec" | "reference"> | null;
   verifiedAt: string | null;
   damagedAt: string | null;
+  /** A repair is open: its parts are awaited, or its file is being checked. */
+  repairing: boolean;
   commentCount: number;
   unreadCommentCount: number;
   project: {
@@ -59,6 +78,23 @@ export interface Version {
   };
   createdAt: string;
   deletedAt: string | null;
+}
+
+/** Why a number is not in the list. Only a "deleted" one can be restored. */
+export interface Gap {
+  number: number;
+  reason: "deleted" | "destroyed" | "discarded";
+  at: string;
+}
+
+export interface VersionPage extends Page<Version> {
+  /** The numbers missing from this page's stretch, highest first. */
+  gaps: Gap[];
+}
+
+export interface ProjectExport {
+  url: string;
+  fileName: string;
 }
 
 export interface Waveform {
@@ -84,8 +120,16 @@ export const VERSION_LIMITS = {
   label: 60,
   notes: 5000,
   changeLog: 5000,
+  /** Notes or a change log that hold the texts of several devices. */
+  mergedText: 25_000,
   fileName: 255,
   fileBytes: 314_572_800,
+  partBytes: 8_388_608,
+  numbersPerProject: 5000,
+  perAccount: 50_000,
+  openUploadsPerAccount: 500,
+  abandonedUploadDays: 30,
+  idsPerBatch: 100,
 } as const;
 
 export const AUDIO_EXTENSIONS = [
@@ -127,20 +171,63 @@ export function uploadRefusal(
   return null;
 }
 
+const fileName = longText("File name", VERSION_LIMITS.fileName);
+const sizeBytes = number().label("File size").integer().min(0);
+
 export const newVersionSchema = object({
   id: idSchema,
-  fileName: longText("File name", VERSION_LIMITS.fileName).required(),
-  sizeBytes: number().integer().min(0).required(),
+  fileName: fileName.required(),
+  sizeBytes: sizeBytes.required(),
 });
 export type NewVersion = InferType<typeof newVersionSchema>;
+
+/** With `restart`, a name and size put another file under the same number. */
+export const retrySchema = object({ restart: boolean(), fileName, sizeBytes });
+export type Retry = InferType<typeof retrySchema>;
+
+export const partQuerySchema = object({
+  part: number().integer().min(1).required(),
+});
+
+export const versionListQuerySchema = pageQuerySchema.shape({
+  deleted: boolean().default(false),
+});
+
+export const versionBatchQuerySchema = object({
+  ids: array(idSchema.required())
+    .transform((ids: unknown, typed: unknown) =>
+      typeof typed === "string" ? typed.split(",").filter(Boolean) : ids,
+    )
+    .max(VERSION_LIMITS.idsPerBatch)
+    .required(),
+});
+
+export const versionDeleteQuerySchema = object({
+  forever: boolean().default(false),
+});
+
+/** Text that a merge took past its limit can be edited, but cannot grow. */
+export function editLimit(limit: number, base = ""): number {
+  return Math.max(limit, countCharacters(base));
+}
+
+function editedText(label: string, limit: number, base: string): StringSchema {
+  return string().when(base, ([text]: unknown[]) =>
+    longText(label, editLimit(limit, typeof text === "string" ? text : "")),
+  );
+}
 
 export const versionPatchSchema = object({
   label: line("Label", VERSION_LIMITS.label),
   stage: string().oneOf(STAGES),
-  notes: longText("Notes", VERSION_LIMITS.notes),
-  changeLog: longText("Change log", VERSION_LIMITS.changeLog),
+  notes: editedText("Notes", VERSION_LIMITS.notes, "baseNotes"),
+  changeLog: editedText(
+    "Change log",
+    VERSION_LIMITS.changeLog,
+    "baseChangeLog",
+  ),
   /** The text each edit started from, so that another device's edit is kept. */
-  baseNotes: string(),
-  baseChangeLog: string(),
+  baseNotes: longText("Notes", VERSION_LIMITS.mergedText),
+  baseChangeLog: longText("Change log", VERSION_LIMITS.mergedText),
 });
 export type VersionPatch = InferType<typeof versionPatchSchema>;

@@ -1,0 +1,74 @@
+CREATE TABLE versions (
+  id text PRIMARY KEY,
+  project_id text NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
+  owner_id text NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  number integer NOT NULL,
+  label text NOT NULL,
+  stage text NOT NULL,
+  notes text NOT NULL,
+  change_log text NOT NULL,
+  file_name text NOT NULL,
+  size_bytes bigint NOT NULL,
+  -- The label and file name, folded for search.
+  search_text text NOT NULL,
+  upload_status text NOT NULL,
+  failure_reason text,
+  -- The version that was made current by hand while this one was uploading.
+  yields_to text,
+  -- Set once the whole file is durable, even if it then fails to decode.
+  original_key text,
+  sha256 text,
+  format text,
+  duration_sec double precision,
+  sample_rate integer,
+  channels integer,
+  bit_depth integer,
+  -- What the decoder found, as JSON; derived files are made from it.
+  inspection text,
+  overview text,
+  reference_lufs double precision,
+  reference_peak_dbfs double precision,
+  data_saver_at text,
+  verified_at text,
+  damaged_at text,
+  created_at text NOT NULL,
+  deleted_at text,
+  UNIQUE (project_id, number)
+);
+CREATE INDEX versions_by_owner ON versions (owner_id, created_at, id);
+CREATE INDEX versions_by_checksum ON versions (project_id, sha256, number);
+CREATE INDEX versions_by_verification ON versions (verified_at);
+
+CREATE TABLE waveforms (
+  version_id text PRIMARY KEY REFERENCES versions (id) ON DELETE CASCADE,
+  peaks text NOT NULL
+);
+
+-- What became of each number whose version is gone for good.
+CREATE TABLE retired_numbers (
+  project_id text NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
+  number integer NOT NULL,
+  reason text NOT NULL,
+  retired_at text NOT NULL,
+  PRIMARY KEY (project_id, number)
+);
+
+-- A file on its way in: a new version's, or the repair of a damaged one.
+CREATE TABLE uploads (
+  id text PRIMARY KEY,
+  version_id text NOT NULL UNIQUE REFERENCES versions (id) ON DELETE CASCADE,
+  media_key text NOT NULL,
+  store_upload_id text NOT NULL,
+  active_at text NOT NULL,
+  completed_at text
+);
+CREATE INDEX uploads_by_activity ON uploads (active_at);
+
+-- A part is claimed by its hash before it is written, and stored after.
+CREATE TABLE upload_parts (
+  upload_id text NOT NULL REFERENCES uploads (id) ON DELETE CASCADE,
+  part integer NOT NULL,
+  sha256 text NOT NULL,
+  receipt text,
+  PRIMARY KEY (upload_id, part)
+);
