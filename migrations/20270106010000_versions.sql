@@ -16,6 +16,7 @@ CREATE TABLE versions (
   -- The version that was made current by hand while this one was uploading.
   yields_to text,
   -- Set once the whole file is durable, even if it then fails to decode.
+  original_id text UNIQUE,
   original_key text,
   sha256 text,
   format text,
@@ -23,8 +24,8 @@ CREATE TABLE versions (
   sample_rate integer,
   channels integer,
   bit_depth integer,
-  -- What the decoder found, as JSON; derived files are made from it.
-  inspection text,
+  -- Set when the original does not play everywhere, and a copy plays for it.
+  playback_copy_at text,
   overview text,
   reference_lufs double precision,
   reference_peak_dbfs double precision,

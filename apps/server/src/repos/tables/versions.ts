@@ -7,48 +7,49 @@ import type {
 
 export interface VersionRow {
   id: string;
-  project_id: string;
-  owner_id: string;
+  projectId: string;
+  ownerId: string;
   number: number;
   label: string;
   stage: Stage;
   notes: string;
-  change_log: string;
-  file_name: string;
-  size_bytes: number;
-  search_text: string;
-  upload_status: UploadStatus;
-  failure_reason: string | null;
-  yields_to: string | null;
-  original_key: string | null;
+  changeLog: string;
+  fileName: string;
+  sizeBytes: number;
+  searchText: string;
+  uploadStatus: UploadStatus;
+  failureReason: string | null;
+  yieldsTo: string | null;
+  originalId: string | null;
+  originalKey: string | null;
   sha256: string | null;
   format: AudioFormat | null;
-  duration_sec: number | null;
-  sample_rate: number | null;
+  durationSec: number | null;
+  sampleRate: number | null;
   channels: number | null;
-  bit_depth: number | null;
-  inspection: string | null;
+  bitDepth: number | null;
+  playbackCopyAt: string | null;
   overview: string | null;
-  reference_lufs: number | null;
-  reference_peak_dbfs: number | null;
-  data_saver_at: string | null;
-  verified_at: string | null;
-  damaged_at: string | null;
-  created_at: string;
-  deleted_at: string | null;
+  referenceLufs: number | null;
+  referencePeakDbfs: number | null;
+  dataSaverAt: string | null;
+  verifiedAt: string | null;
+  damagedAt: string | null;
+  createdAt: string;
+  deletedAt: string | null;
 }
 
 export interface UploadRow {
   id: string;
-  version_id: string;
-  media_key: string;
-  store_upload_id: string;
-  active_at: string;
-  completed_at: string | null;
+  versionId: string;
+  mediaKey: string;
+  storeUploadId: string;
+  activeAt: string;
+  completedAt: string | null;
 }
 
 export interface UploadPartRow {
-  upload_id: string;
+  uploadId: string;
   part: number;
   sha256: string;
   receipt: string | null;
@@ -56,13 +57,13 @@ export interface UploadPartRow {
 
 export interface VersionTables {
   versions: VersionRow;
-  waveforms: { version_id: string; peaks: string };
-  retired_numbers: {
-    project_id: string;
+  waveforms: { versionId: string; peaks: string };
+  retiredNumbers: {
+    projectId: string;
     number: number;
     reason: Exclude<Gap["reason"], "deleted">;
-    retired_at: string;
+    retiredAt: string;
   };
   uploads: UploadRow;
-  upload_parts: UploadPartRow;
+  uploadParts: UploadPartRow;
 }
