@@ -4,7 +4,12 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
-const TESTS = ["**/__tests__/**", "**/__mocks__/**", "e2e/**"];
+const TESTS = [
+  "**/__tests__/**",
+  "**/__mocks__/**",
+  "**/native-tests/**",
+  "e2e/**",
+];
 const APPS = ["mobile", "listen", "server"];
 
 // Calls go down this list; the folders of one row are the ways in.

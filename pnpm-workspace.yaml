@@ -3,6 +3,7 @@ packages:
   - packages/*
   - bench
   - e2e
+  - scripts
 
 # Metro and the native build tools expect a flat node_modules.
 nodeLinker: hoisted

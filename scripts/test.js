@@ -1,0 +1,4 @@
+import { build, runTypeScript } from "./setup.js";
+
+build();
+runTypeScript("scripts/test/main.ts");
