@@ -12,9 +12,11 @@ export function resamplePeaks(
   return Array.from({ length: count }, (_, index) => {
     const start = Math.floor((index * peaks.length) / count);
     const end = Math.floor(((index + 1) * peaks.length) / count);
-    return peaks
-      .slice(start, Math.max(end, start + 1))
-      .reduce((highest, peak) => Math.max(highest, peak), 0);
+    let highest = peaks[start] ?? 0;
+    for (let at = start + 1; at < end; at++) {
+      highest = Math.max(highest, peaks[at]!);
+    }
+    return highest;
   });
 }
 

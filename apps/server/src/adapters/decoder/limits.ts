@@ -1,0 +1,9 @@
+export const DECODER_LIMITS = {
+  minSampleRate: 8000,
+  maxSampleRate: 384_000,
+  maxChannels: 8,
+  /** Of all channels together. It keeps a playback copy under WAV's 4 GB. */
+  maxSamples: 1_000_000_000,
+  jobMs: 10 * 60_000,
+  backgroundJobMs: 60 * 60_000,
+} as const;

@@ -1,0 +1,63 @@
+// Stands in for the `ffmpeg` command where there is none, and takes the same
+// arguments. It is a process of its own because the WebAssembly build runs
+// synchronously and never hands memory back, and it is JavaScript so that Node
+// starts it without a loader.
+import {
+  fstatSync,
+  openSync,
+  readFileSync,
+  readSync,
+  writeFileSync,
+  writeSync,
+} from "node:fs";
+import { createRequire } from "node:module";
+import createCore from "@ffmpeg/core";
+
+const FILE_PROTOCOL = "file:";
+const STDOUT = 1;
+const STDERR = 2;
+
+// The build expects to be in a web worker.
+globalThis.self = { location: { href: import.meta.url } };
+const core = await createCore({
+  wasmBinary: readFileSync(
+    createRequire(import.meta.url).resolve("@ffmpeg/core/wasm"),
+  ),
+});
+
+/**
+ * Shows ffmpeg one file of the real disk, so that no audio is held in memory.
+ * @param {string} name
+ * @param {number} descriptor
+ */
+function mount(name, descriptor) {
+  const node = core.FS.create(name);
+  node.usedBytes = fstatSync(descriptor).size;
+  node.stream_ops = {
+    llseek: node.stream_ops.llseek,
+    read: (_stream, heap, offset, length, position) =>
+      readSync(descriptor, heap, offset, length, position),
+    write(_stream, heap, offset, length, position) {
+      const written = writeSync(descriptor, heap, offset, length, position);
+      node.usedBytes = Math.max(node.usedBytes, position + written);
+      return written;
+    },
+  };
+  return FILE_PROTOCOL + name;
+}
+
+core.FS.streams[STDOUT].stream_ops = {
+  write(_stream, heap, offset, length) {
+    writeFileSync(STDOUT, heap.subarray(offset, offset + length));
+    return length;
+  },
+};
+core.setLogger(({ message }) => writeFileSync(STDERR, `${message}\n`));
+
+const args = process.argv.slice(2).map((arg, index, all) => {
+  if (!arg.startsWith(FILE_PROTOCOL)) return arg;
+  const flags = all[index - 1] === "-i" ? "r" : "w+";
+  const descriptor = openSync(arg.slice(FILE_PROTOCOL.length), flags);
+  return mount(`/file${index}`, descriptor);
+});
+process.exit(core.exec(...args));
