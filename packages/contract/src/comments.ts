@@ -33,7 +33,7 @@ export const newCommentSchema = object({
 });
 export type NewComment = InferType<typeof newCommentSchema>;
 
-export const listenerCommentSchema = newCommentSchema.shape({
+export const listenerCommentSchema = newCommentSchema.omit(["id"]).shape({
   authorName: line("A name", SHARING_LIMITS.authorName).required(
     "Enter your name",
   ),

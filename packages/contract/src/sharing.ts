@@ -40,10 +40,6 @@ export interface SharedMix {
   comments: SharedComment[];
 }
 
-export function clampCommentTime(timeSec: number, durationSec: number): number {
-  return Math.min(Math.max(timeSec, 0), durationSec);
-}
-
 /** The comments in song order, with `comment` among them exactly once. */
 export function withComment<Item extends SharedComment>(
   comments: readonly Item[],

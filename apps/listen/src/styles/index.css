@@ -1,0 +1,4 @@
+@import "./page.css";
+@import "./controls.css";
+@import "./player.css";
+@import "./comments.css";
