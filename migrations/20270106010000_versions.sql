@@ -2,6 +2,8 @@ CREATE TABLE versions (
   id text PRIMARY KEY,
   project_id text NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
   owner_id text NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  -- Names the version in signed URLs; unlike the id, no client can choose it.
+  media_id text NOT NULL UNIQUE,
   number integer NOT NULL,
   label text NOT NULL,
   stage text NOT NULL,
@@ -16,7 +18,6 @@ CREATE TABLE versions (
   -- The version that was made current by hand while this one was uploading.
   yields_to text,
   -- Set once the whole file is durable, even if it then fails to decode.
-  original_id text UNIQUE,
   original_key text,
   sha256 text,
   format text,
@@ -54,7 +55,7 @@ CREATE TABLE retired_numbers (
   PRIMARY KEY (project_id, number)
 );
 
--- A file on its way in: a new version's, or the repair of a damaged one.
+-- A version's latest upload: its first, a fresh start, or a repair.
 CREATE TABLE uploads (
   id text PRIMARY KEY,
   version_id text NOT NULL UNIQUE REFERENCES versions (id) ON DELETE CASCADE,
@@ -63,7 +64,7 @@ CREATE TABLE uploads (
   active_at text NOT NULL,
   completed_at text
 );
-CREATE INDEX uploads_by_activity ON uploads (active_at);
+CREATE INDEX uploads_open ON uploads (active_at) WHERE completed_at IS NULL;
 
 -- A part is claimed by its hash before it is written, and stored after.
 CREATE TABLE upload_parts (

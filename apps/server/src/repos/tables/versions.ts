@@ -9,6 +9,7 @@ export interface VersionRow {
   id: string;
   projectId: string;
   ownerId: string;
+  mediaId: string;
   number: number;
   label: string;
   stage: Stage;
@@ -20,7 +21,6 @@ export interface VersionRow {
   uploadStatus: UploadStatus;
   failureReason: string | null;
   yieldsTo: string | null;
-  originalId: string | null;
   originalKey: string | null;
   sha256: string | null;
   format: AudioFormat | null;
