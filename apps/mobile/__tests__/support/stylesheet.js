@@ -1,0 +1,1 @@
+// Stands in for global.css, which only Metro can compile.

@@ -1,0 +1,79 @@
+const { require: requireTypeScript } = require("tsx/cjs/api");
+
+const { description, version } = require("../../package.json");
+const { playerPlugins } = require("./widgets/plugins");
+
+const { colors } = requireTypeScript("@mixver/theme/colors", __filename);
+
+const APP_ID = "app.mixver";
+// The base path would also prefix the phones' assets and links.
+const isWebExport =
+  process.argv.includes("export") && process.argv.includes("web");
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: "Mix Versions",
+  slug: "mixver",
+  scheme: "mixver",
+  description,
+  version,
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: colors.page,
+  primaryColor: colors.primary,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription:
+        "Reaches your mix server when it is on this network.",
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptiveIcon.png",
+      monochromeImage: "./assets/adaptiveIcon.png",
+      backgroundColor: colors.page,
+    },
+  },
+  web: {
+    output: "single",
+    favicon: "./assets/favicon.png",
+    themeColor: colors.page,
+  },
+  experiments: { reactCompiler: true, ...(isWebExport && { baseUrl: "/app" }) },
+  plugins: [
+    ...playerPlugins,
+    // One bundle, so that every screen opens once the web app is offline.
+    ["expo-router", { asyncRoutes: false, sitemap: false }],
+    "expo-dev-client",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/adaptiveIcon.png",
+        imageWidth: 240,
+        backgroundColor: colors.page,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Lets you choose a photo as a project's artwork.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/notificationIcon.png",
+        color: colors.primary,
+        enableRemoteNotifications: false,
+      },
+    ],
+  ],
+};

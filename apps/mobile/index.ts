@@ -1,0 +1,2 @@
+import "./widgets/register";
+import "expo-router/entry";
