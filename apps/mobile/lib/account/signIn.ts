@@ -1,0 +1,65 @@
+import type { SignIn } from "@mixver/contract/account";
+
+import { api } from "@/lib/api/client";
+import { meKey } from "@/lib/api/me";
+import { queryClient } from "@/lib/api/queryClient";
+import { accountKey, saveSession } from "@/stores/session";
+import { runSignOutHooks } from "./lifecycle";
+import { clearAccountStorage } from "./storage";
+
+export interface Applicant {
+  serverUrl: string;
+  email: string;
+}
+
+const SIGN_OUT_TIMEOUT_MS = 5000;
+
+export async function requestCode({
+  serverUrl,
+  email,
+}: Applicant): Promise<void> {
+  await api.post("/auth/code", { email }, { baseURL: serverUrl });
+}
+
+export async function signIn(
+  { serverUrl, email }: Applicant,
+  code: string,
+): Promise<void> {
+  const { data } = await api.post<SignIn>(
+    "/auth/verify",
+    { email, code },
+    { baseURL: serverUrl },
+  );
+  const { token, user } = data;
+  saveSession({
+    serverUrl,
+    account: { userId: user.id, email: user.email, token },
+    expiredEmail: null,
+  });
+  queryClient.setQueryData(meKey, user);
+}
+
+async function forgetAccount(account: string | null): Promise<void> {
+  saveSession({ account: null, expiredEmail: null });
+  if (!account) return;
+  await Promise.all([clearAccountStorage(account), runSignOutHooks(account)]);
+}
+
+/** Clears the device in any case. Resolves with whether the server heard. */
+export async function signOut(): Promise<boolean> {
+  const ended = api
+    .post("/auth/sign-out", {}, { timeout: SIGN_OUT_TIMEOUT_MS })
+    .then(
+      () => true,
+      () => false,
+    );
+  await forgetAccount(accountKey());
+  return ended;
+}
+
+export async function deleteAccount(): Promise<void> {
+  // Taken first: any call that is refused meanwhile closes the account.
+  const account = accountKey();
+  await api.delete("/me");
+  await forgetAccount(account);
+}

@@ -1,0 +1,29 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import type { ProfilePatch, User } from "@mixver/contract/account";
+
+import { defineEdit } from "@/lib/outbox/defineEdit";
+import { get } from "./client";
+import { queryClient } from "./queryClient";
+
+export const meKey = ["me"] as const;
+
+export function useMe(): UseQueryResult<User> {
+  return useQuery({
+    queryKey: meKey,
+    queryFn: ({ signal }) => get<User>("/me", { signal }),
+  });
+}
+
+export function cachedMe(): User | undefined {
+  return queryClient.getQueryData<User>(meKey);
+}
+
+export const editProfile = defineEdit<ProfilePatch>("profile.edit", {
+  request: (body) => ({ method: "PATCH", url: "/me", body }),
+  label: () => "Profile",
+  text: (changes) => Object.values(changes).join("\n"),
+  show: (changes, cache) =>
+    cache.update<User>(meKey, (user) => ({ ...user, ...changes })),
+  invalidates: () => [meKey],
+});

@@ -1,0 +1,42 @@
+import { QueryClient, type QueryKey } from "@tanstack/react-query";
+
+import { ApiError } from "./apiError";
+
+const RETRIES = 2;
+const AGED_MS = 30_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // What was seen stays for offline use; the saved copy has a size cap.
+      gcTime: Infinity,
+      retry: (failures, error) =>
+        failures < RETRIES && error instanceof ApiError && error.isTemporary,
+    },
+    // A direct call fails at once when offline; only the outbox waits.
+    mutations: { networkMode: "always" },
+  },
+});
+
+/** Fetches again all that begins with these keys, dropping answers under way. */
+export async function refresh(...keys: QueryKey[]): Promise<void> {
+  await Promise.all(
+    keys.map(async (queryKey) => {
+      // A first load is not restarted by invalidation, and may predate the change.
+      await queryClient.cancelQueries({ queryKey, type: "active" });
+      await queryClient.invalidateQueries({ queryKey });
+    }),
+  );
+}
+
+/** Fetches again what is mounted and has not been fetched for a while. */
+export function refetchAged(): void {
+  void queryClient.refetchQueries(
+    {
+      type: "active",
+      stale: true,
+      predicate: ({ state }) => Date.now() - state.dataUpdatedAt > AGED_MS,
+    },
+    { cancelRefetch: false },
+  );
+}

@@ -1,0 +1,93 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from "@tanstack/react-query-persist-client";
+
+import { storageKey } from "@/lib/account/storage";
+import { queryClient } from "./queryClient";
+
+/** Raise it when a cached answer changes shape; older caches are then dropped. */
+const CACHE_VERSION = "1";
+/** Android cannot read back a row over 2 MB, and the outbox needs room too. */
+export const CACHE_BYTES = 1_500_000;
+
+/** Keeps the most recently fetched answers that fit. */
+export function serializeWithinCap(client: PersistedClient): string {
+  const encoder = new TextEncoder();
+  let room = CACHE_BYTES;
+  const queries = [...client.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => ({
+      ...query,
+      // A failed refetch leaves good data, which is all that is worth saving.
+      state: {
+        ...query.state,
+        status: "success",
+        error: null,
+        fetchFailureReason: null,
+      },
+    }))
+    .filter((query) => {
+      const bytes = encoder.encode(JSON.stringify(query)).length + 1;
+      if (bytes > room) return false;
+      room -= bytes;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** Loads the account's saved answers, and keeps saving until it is closed. */
+export function openSavedCache(account: string): {
+  loaded: Promise<void>;
+  close: () => Promise<void>;
+} {
+  const key = storageKey(account, "cache");
+  let open = true;
+  let stopSaving: (() => void) | undefined;
+  const options = {
+    queryClient,
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({
+      key,
+      serialize: serializeWithinCap,
+      storage: {
+        getItem: async () => {
+          const saved = await AsyncStorage.getItem(key);
+          return open ? saved : null;
+        },
+        // Saves are throttled, so one can fall due after closing.
+        setItem: async (_key, value) =>
+          open && AsyncStorage.setItem(key, value),
+        removeItem: () => AsyncStorage.removeItem(key),
+      },
+    }),
+  };
+
+  const loaded = persistQueryClientRestore(options)
+    .catch((error: unknown) => console.warn("The cache was dropped.", error))
+    .then(() => {
+      if (!open) return;
+      stopSaving = persistQueryClientSubscribe({
+        ...options,
+        dehydrateOptions: {
+          shouldDehydrateMutation: () => false,
+          shouldDehydrateQuery: ({ state, meta }) =>
+            state.data !== undefined && meta?.persist !== false,
+        },
+      });
+    });
+
+  return {
+    loaded,
+    close() {
+      open = false;
+      stopSaving?.();
+      queryClient.clear();
+      return AsyncStorage.removeItem(key);
+    },
+  };
+}
