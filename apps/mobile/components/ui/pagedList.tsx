@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+
+import { GUTTER } from "@mixver/theme/layout";
+
+import { isOnline } from "@/lib/api/connection";
+import { itemsOf, type Pages } from "@/lib/api/paging";
+import { Notice } from "./notice";
+import {
+  EmptyState,
+  Loading,
+  QueryState,
+  type EmptyStateProps,
+} from "./states";
+
+type Props<Item> = {
+  query: UseInfiniteQueryResult<Pages<Item>>;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  empty: EmptyStateProps;
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** What to show in place of the query's items, such as a filtered part. */
+  items?: Item[];
+} & Pick<
+  FlashListProps<Item>,
+  "numColumns" | "contentContainerStyle" | "extraData"
+>;
+
+/** A paged query as a list, with every state. Put it in a non-scrolling Screen. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  footer,
+  items = itemsOf(query.data),
+  ...props
+}: Props<Item>): ReactElement {
+  const [pulled, setPulled] = useState(false);
+  const loadMore = (): void => {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  };
+  const pull = async (): Promise<void> => {
+    if (!isOnline()) return;
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  };
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshing={pulled && !query.isPaused}
+      onRefresh={pull}
+      // Otherwise a new first item is added out of sight, above the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={{ paddingHorizontal: GUTTER }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>
+      }
+      ListFooterComponent={
+        <View className="gap-4 pb-6">
+          {query.isFetchingNextPage && <Loading />}
+          {query.isFetchNextPageError && (
+            <Notice
+              tone="error"
+              message="Couldn't load more."
+              action={{ label: "Retry", onPress: loadMore }}
+            />
+          )}
+          {footer}
+        </View>
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { mergeClasses } from "@/lib/mergeClasses";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+/** One choice out of a few, announced as a radio group named `label`. */
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: {
+  label: string;
+  options: readonly (Value | { value: Value; label: string })[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+}): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-sheet bg-muted"
+    >
+      {options.map((entry) => {
+        const option =
+          typeof entry === "string" ? { value: entry, label: entry } : entry;
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => chosen || onChange(option.value)}
+            className="flex-1 rounded-sheet p-1"
+          >
+            <View
+              className={mergeClasses(
+                "grow items-center justify-center rounded-card px-2",
+                chosen && "bg-secondary",
+              )}
+            >
+              <Text
+                variant="label"
+                numberOfLines={1}
+                className={chosen ? "text-on-secondary" : "text-muted-text"}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

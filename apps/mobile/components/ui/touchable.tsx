@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { Pressable, type PressableProps } from "react-native";
+
+import { mergeClasses } from "@/lib/mergeClasses";
+import { toastError } from "@/stores/prompts";
+
+export type TouchableProps = Omit<PressableProps, "onPress"> & {
+  /** May be async; if it fails, its message is shown. */
+  onPress?: () => unknown;
+};
+
+/** The base of all that can be tapped: thumb-sized, and dimmed while pressed. */
+export function Touchable({
+  className,
+  onPress,
+  ...props
+}: TouchableProps): ReactElement {
+  const press = async (): Promise<unknown> => onPress?.();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => void press().catch(toastError)}
+      className={mergeClasses(
+        "min-h-touch min-w-touch active:opacity-60",
+        props.disabled ? "opacity-40" : "web:hover:opacity-85",
+        className,
+      )}
+      {...props}
+    />
+  );
+}
