@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+import { Tabs } from "expo-router/js-tabs";
+
+/** The root draws the tab bar, so that it stays under every screen. */
+export default function TabsLayout(): ReactElement {
+  return <Tabs tabBar={() => null} screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { verifySchema } from "@mixver/contract/account";
+
+import { Button } from "@/components/ui/button";
+import { Field, FormError } from "@/components/ui/field";
+import { useForm } from "@/hooks/useForm";
+import { requestCode, signIn, type Applicant } from "@/lib/account/signIn";
+import { toast } from "@/stores/prompts";
+
+const schema = verifySchema.pick(["code"]);
+
+export function CodeForm({
+  applicant,
+  onBack,
+}: {
+  applicant: Applicant;
+  onBack: () => void;
+}): ReactElement {
+  const form = useForm({
+    schema,
+    initialValues: { code: "" },
+    onSubmit: ({ code }) => signIn(applicant, code),
+  });
+  const resend = async (): Promise<void> => {
+    await requestCode(applicant);
+    form.resetForm();
+    toast("A new code is on its way.");
+  };
+
+  return (
+    <View className="gap-4">
+      <Field
+        form={form}
+        name="code"
+        label="Code"
+        hint={`Enter the six digits for ${applicant.email}.`}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        className="text-center font-figure text-[24px] tracking-[6px]"
+      />
+      <FormError form={form} />
+      <Button
+        label="Sign in"
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <View className="flex-row flex-wrap justify-between">
+        <Button
+          label="Use another address"
+          variant="link"
+          size="small"
+          onPress={onBack}
+        />
+        <Button
+          label="Send again"
+          variant="link"
+          size="small"
+          onPress={resend}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { router } from "expo-router";
+
+import type { HomeSummary } from "@mixver/contract/versions";
+
+import { OpenMilestones } from "@/components/releases/openMilestones";
+import { Card } from "@/components/ui/card";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { EmptyState, QueryState } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useHome } from "@/lib/api/home";
+import { RecentUpload } from "./recentUpload";
+
+function StageCount({
+  label,
+  count,
+  tone,
+}: {
+  label: string;
+  count: number;
+  tone: "primary" | "secondary";
+}): ReactElement {
+  return (
+    <Touchable
+      aria-label={`${label}: ${count}`}
+      onPress={() => router.navigate("/projects")}
+      className="flex-1"
+    >
+      <Card className="gap-1">
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+        <Text variant="figure" tone={tone} className="text-display">
+          {count}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+function FirstMixPrompt({
+  hasProjects,
+}: {
+  hasProjects: boolean;
+}): ReactElement {
+  return (
+    <Card>
+      <EmptyState
+        icon="upload"
+        title="Upload your first mix"
+        message={`${hasProjects ? "Open a project" : "Start a project for the song"}. Each bounce you add becomes its next numbered version.`}
+        action={
+          hasProjects
+            ? {
+                label: "Open Projects",
+                onPress: () => router.navigate("/projects"),
+              }
+            : {
+                label: "New Project",
+                icon: "plus",
+                onPress: () => router.push("/project/new"),
+              }
+        }
+      />
+    </Card>
+  );
+}
+
+function Dashboard({ home }: { home: HomeSummary }): ReactElement {
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <StageCount label="Mixing" count={home.mixing} tone="primary" />
+        <StageCount label="Mastered" count={home.mastered} tone="secondary" />
+      </View>
+      <OpenMilestones />
+      {home.recentUploads.length === 0 ? (
+        <FirstMixPrompt hasProjects={home.projectCount > 0} />
+      ) : (
+        <Section title="Recent uploads">
+          <View>
+            {home.recentUploads.map((version) => (
+              <RecentUpload key={version.id} version={version} />
+            ))}
+          </View>
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  return (
+    <Screen tab title="Home">
+      <QueryState query={useHome()}>
+        {(home) => <Dashboard home={home} />}
+      </QueryState>
+    </Screen>
+  );
+}

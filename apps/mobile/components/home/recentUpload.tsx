@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { router } from "expo-router";
+
+import type { Version } from "@mixver/contract/versions";
+
+import { Pill, StageBadge } from "@/components/ui/pill";
+import { TrackRow } from "@/components/ui/trackRow";
+import { dotted, formatDateTime } from "@/lib/format";
+
+export function RecentUpload({ version }: { version: Version }): ReactElement {
+  const badges = {
+    ready: <StageBadge stage={version.stage} />,
+    uploading: <Pill label="Uploading" />,
+    failed: <Pill label="Failed" tone="danger" />,
+  };
+  return (
+    <TrackRow
+      title={version.project.title}
+      subtitle={dotted(`v${version.number}`, version.label)}
+      detail={formatDateTime(version.createdAt)}
+      artworkUrl={version.project.thumbnailUrl}
+      badge={badges[version.uploadStatus]}
+      onPress={() => router.push(`/version/${version.id}`)}
+    />
+  );
+}

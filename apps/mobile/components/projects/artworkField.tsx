@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from "react";
+import { Linking, View } from "react-native";
+
+import { Artwork } from "@/components/ui/artwork";
+import { Button } from "@/components/ui/button";
+import { Notice, OfflineNotice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { useOnline } from "@/lib/api/connection";
+import { chooseArtwork } from "@/lib/artwork";
+
+export function ArtworkField({
+  url,
+  title,
+  onChange,
+}: {
+  url: string | null;
+  title: string;
+  onChange: (uri: string) => void;
+}): ReactElement {
+  const online = useOnline();
+  const [denied, setDenied] = useState(false);
+  const choose = async (): Promise<void> => {
+    const choice = await chooseArtwork();
+    setDenied(choice === "denied");
+    if (typeof choice === "object") onChange(choice.uri);
+  };
+
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-4">
+        <Artwork url={url} seed={title} size={112} />
+        <View className="flex-1 items-start gap-2">
+          <Button
+            label={url ? "Change artwork" : "Choose artwork"}
+            icon="image"
+            variant="outline"
+            size="small"
+            disabled={!online}
+            onPress={choose}
+          />
+          <Text variant="small" tone="muted">
+            Optional. Shown in the player and on the lock screen.
+          </Text>
+        </View>
+      </View>
+      <OfflineNotice message="Artwork can be added once you are back online." />
+      {denied && (
+        <Notice
+          message="Choosing artwork needs access to your photos. Allow it in Settings, or go on without artwork."
+          action={{
+            label: "Open Settings",
+            onPress: () => Linking.openSettings(),
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import {
+  newProjectSchema,
+  type NewProject,
+  type Project,
+} from "@mixver/contract/projects";
+
+import { Button } from "@/components/ui/button";
+import { Field, FormError } from "@/components/ui/field";
+import { useForm } from "@/hooks/useForm";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { messageOf } from "@/lib/api/apiError";
+import { uploadArtwork } from "@/lib/artwork";
+import { toast } from "@/stores/prompts";
+import { ArtworkField } from "./artworkField";
+
+export function ProjectForm({
+  project,
+  submitLabel,
+  onSave,
+  onDone,
+}: {
+  project?: Project;
+  submitLabel: string;
+  /** Queues the details, and gives the project's id. */
+  onSave: (details: NewProject) => Promise<string>;
+  onDone: (projectId: string) => void;
+}): ReactElement {
+  const form = useForm({
+    schema: newProjectSchema,
+    initialValues: {
+      title: project?.title ?? "",
+      genre: project?.genre ?? "",
+      bpm: String(project?.bpm ?? ""),
+      key: project?.key ?? "",
+      photoUri: "",
+    },
+    async onSubmit({ title, genre, bpm, key }) {
+      const id = await onSave({ title, genre, bpm, key });
+      const { photoUri } = form.values;
+      if (photoUri) {
+        await uploadArtwork(id, photoUri).catch((error: unknown) =>
+          toast(
+            `The project is saved, but not its artwork. ${messageOf(error)}`,
+            {
+              tone: "error",
+            },
+          ),
+        );
+      }
+      allowLeaving();
+      onDone(id);
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+
+  return (
+    <View className="gap-5">
+      <ArtworkField
+        url={form.values.photoUri || (project?.thumbnailUrl ?? null)}
+        title={form.values.title.trim()}
+        onChange={(uri) => void form.setFieldValue("photoUri", uri)}
+      />
+      <Field
+        form={form}
+        name="title"
+        label="Title"
+        autoCapitalize="words"
+        autoFocus={!project}
+      />
+      <Field form={form} name="genre" label="Genre" autoCapitalize="words" />
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <Field
+            form={form}
+            name="bpm"
+            label="BPM"
+            placeholder="120"
+            inputMode="decimal"
+          />
+        </View>
+        <View className="flex-1">
+          <Field
+            form={form}
+            name="key"
+            label="Key"
+            placeholder="F# minor"
+            autoCorrect={false}
+          />
+        </View>
+      </View>
+      <FormError form={form} />
+      <Button
+        label={submitLabel}
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { Stack, usePathname } from "expo-router";
+
+import { FirstRunScreen } from "@/components/account/firstRunScreen";
+import { CommentHost } from "@/components/comments/commentHost";
+import { MiniPlayer } from "@/components/player/miniPlayer";
+import { PlayerHost } from "@/components/player/playerHost";
+import { UploadHost } from "@/components/uploads/uploadHost";
+import { UploadStrip } from "@/components/uploads/uploadStrip";
+import { useKeyboardOpen } from "@/hooks/useKeyboardOpen";
+import { accountDataLoaded } from "@/lib/account/accountData";
+import { useMe } from "@/lib/api/me";
+import { refetchAged } from "@/lib/api/queryClient";
+import { toastError } from "@/stores/prompts";
+import { SyncBanner } from "./syncBanner";
+import { TabBar } from "./tabBar";
+
+function Dock(): ReactElement {
+  const pathname = usePathname();
+  const hidden = useKeyboardOpen() || pathname === "/player";
+  // Tabs and the screens under this one stay mounted, so they never reload.
+  useEffect(refetchAged, [pathname]);
+  return (
+    <View style={{ display: hidden ? "none" : "flex" }}>
+      {!hidden && <UploadStrip />}
+      {!hidden && <MiniPlayer />}
+      <TabBar />
+    </View>
+  );
+}
+
+function Workspace(): ReactElement {
+  const { data: me } = useMe();
+  if (me && !(me.displayName && me.artistName)) {
+    return <FirstRunScreen user={me} />;
+  }
+  return (
+    <>
+      <SyncBanner />
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: route.name === "player" ? "slide_from_bottom" : "default",
+        })}
+      />
+      <Dock />
+      <PlayerHost />
+      <UploadHost />
+      <CommentHost />
+    </>
+  );
+}
+
+/** All that needs an account, mounted once its saved data has been read. */
+export function AccountRoot(): ReactElement | null {
+  const [loaded, setLoaded] = useState(false);
+  useEffect(() => {
+    void accountDataLoaded()
+      .catch(toastError)
+      .then(() => setLoaded(true));
+  }, []);
+  return loaded ? <Workspace /> : null;
+}

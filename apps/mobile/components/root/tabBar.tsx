@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { router, usePathname } from "expo-router";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+
+const TABS = [
+  { label: "Home", icon: "home", href: "/" },
+  { label: "Projects", icon: "disc", href: "/projects" },
+  { label: "Releases", icon: "calendar", href: "/releases" },
+  { label: "Feed", icon: "radio", href: "/feed" },
+  { label: "Settings", icon: "settings", href: "/settings" },
+] as const;
+
+export function TabBar(): ReactElement {
+  const pathname = usePathname();
+  const onTab = TABS.some(({ href }) => href === pathname);
+  // A screen opened from a tab keeps that tab lit.
+  const [lastTab, setLastTab] = useState<string>();
+  if (onTab && lastTab !== pathname) setLastTab(pathname);
+
+  return (
+    <View role="tablist" className="flex-row border-t border-border bg-page">
+      {TABS.map(({ label, icon, href }) => {
+        const selected = href === lastTab;
+        return (
+          <Touchable
+            key={href}
+            role="tab"
+            aria-label={label}
+            aria-selected={selected}
+            onPress={() =>
+              onTab ? router.navigate(href) : router.dismissTo(href)
+            }
+            className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
+          >
+            <Icon
+              name={icon}
+              size={28}
+              color={selected ? "primary" : "muted-text"}
+            />
+            <Text
+              tone={selected ? "primary" : "muted"}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              className="text-xs"
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

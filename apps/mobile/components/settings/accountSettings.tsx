@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { router } from "expo-router";
+
+import type { HomeSummary } from "@mixver/contract/versions";
+
+import { Button } from "@/components/ui/button";
+import { OfflineNotice } from "@/components/ui/notice";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
+import { deleteAccount, signOut } from "@/lib/account/signIn";
+import { get } from "@/lib/api/client";
+import { useOnline } from "@/lib/api/connection";
+import { countOf } from "@/lib/format";
+import { useOutbox } from "@/stores/outbox";
+import { confirm, toast } from "@/stores/prompts";
+import { useSession } from "@/stores/session";
+
+async function askToSignOut(): Promise<void> {
+  const { waiting, refused } = useOutbox.getState();
+  const unsent = waiting.length + refused.length;
+  const agreed =
+    unsent === 0 ||
+    (await confirm({
+      title: `Sign out and lose ${countOf(unsent, "change")}?`,
+      message:
+        "Signing out clears this device, with all that has not reached the server.",
+      confirmLabel: "Sign out anyway",
+      destructive: true,
+    }));
+  if (!agreed) return;
+  router.navigate("/");
+  if (!(await signOut())) {
+    toast("Signed out on this device. The server could not be told.");
+  }
+}
+
+async function askToDeleteAccount(): Promise<void> {
+  // Asked afresh: a cached count could understate what is about to go.
+  const { projectCount, versionCount } = await get<HomeSummary>("/home");
+  const agreed = await confirm({
+    title: "Delete your account?",
+    message: `This destroys ${countOf(projectCount, "project")} and ${countOf(versionCount, "version")}, with all audio, links, comments, releases and posts. It cannot be undone.`,
+    confirmLabel: "Delete everything",
+    destructive: true,
+  });
+  if (!agreed) return;
+  router.navigate("/");
+  await deleteAccount();
+  toast("Your account has been deleted.");
+}
+
+export function AccountSettings(): ReactElement {
+  const { account, serverUrl } = useSession();
+  const online = useOnline();
+  return (
+    <Section title="Account">
+      <View>
+        <Text>{account?.email}</Text>
+        <Text variant="small" tone="muted">
+          {serverUrl}
+        </Text>
+      </View>
+      <Button
+        label="Sign out"
+        icon="log-out"
+        variant="outline"
+        onPress={askToSignOut}
+      />
+      <Button
+        label="Delete account"
+        icon="trash-2"
+        variant="dangerOutline"
+        disabled={!online}
+        onPress={askToDeleteAccount}
+      />
+      <OfflineNotice message="Deleting the account needs a connection." />
+    </Section>
+  );
+}

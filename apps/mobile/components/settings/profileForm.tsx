@@ -1,0 +1,52 @@
+import { useEffect, type ReactElement } from "react";
+
+import { profilePatchSchema, type User } from "@mixver/contract/account";
+
+import { Button } from "@/components/ui/button";
+import { Field, FormError } from "@/components/ui/field";
+import { useForm } from "@/hooks/useForm";
+import { editProfile } from "@/lib/api/me";
+import { changedFields } from "@/lib/outbox/defineEdit";
+import { toast } from "@/stores/prompts";
+
+const schema = profilePatchSchema.pick(["displayName", "artistName"]);
+
+export function ProfileForm({
+  user: { displayName, artistName },
+}: {
+  user: User;
+}): ReactElement {
+  const form = useForm({
+    schema,
+    initialValues: { displayName, artistName },
+    async onSubmit(names, { resetForm }) {
+      await editProfile(changedFields(form.initialValues, names));
+      resetForm({ values: { displayName, artistName, ...names } });
+      toast("Profile saved");
+    },
+  });
+  const { dirty, resetForm } = form;
+  // A change from elsewhere is taken in, but never over what is being typed.
+  useEffect(() => {
+    if (!dirty) resetForm({ values: { displayName, artistName } });
+  }, [dirty, resetForm, displayName, artistName]);
+
+  return (
+    <>
+      <Field
+        form={form}
+        name="displayName"
+        label="Display name"
+        autoCapitalize="words"
+      />
+      <Field
+        form={form}
+        name="artistName"
+        label="Artist name"
+        autoCapitalize="words"
+      />
+      <FormError form={form} />
+      {dirty && <Button label="Save profile" onPress={form.submitForm} />}
+    </>
+  );
+}
