@@ -11,6 +11,14 @@ export interface ErrorBody {
 
 export const PAGE_SIZE = { default: 50, max: 200 } as const;
 
+export const REQUEST_LIMITS = {
+  jsonBytes: 1024 * 1024,
+  jsonDepth: 8,
+  idempotencyKey: 200,
+  /** How long a create can be replayed; a phone may be away for months. */
+  idempotencyKeyDays: 365,
+} as const;
+
 export const pageQuerySchema = object({
   cursor: string().max(500),
   limit: number()

@@ -1,6 +1,7 @@
 import { number, object, type InferType } from "yup";
 
 import { idSchema, line, optionalLine, pageQuerySchema } from "./common";
+import { readKey } from "./musicalKey";
 import type { Stage } from "./versions";
 
 export interface Project {
@@ -29,7 +30,30 @@ export const PROJECT_LIMITS = {
   minBpm: 20,
   maxBpm: 300,
   search: 200,
+  perAccount: 10_000,
 } as const;
+
+export const ARTWORK_LIMITS = {
+  fileBytes: 40 * 1024 * 1024,
+  /** A camera's JPEG is scaled down while it is read. */
+  photoPixels: 210_000_000,
+  /** Other pictures may have to be held whole. */
+  otherPixels: 40_000_000,
+  /** The longest side that is kept. */
+  side: 3000,
+  thumbnailSide: 600,
+} as const;
+
+/** NaN for anything that is not plainly a tempo, such as "128abc" or "1e2". */
+function readBpm(typed: unknown): unknown {
+  if (typeof typed !== "string") {
+    return typeof typed === "number" || typed === null ? typed : NaN;
+  }
+  const text = typed.normalize("NFKC").trim();
+  if (text === "") return null;
+  const digits = /^(?:bpm:? *)?(\d+(?:[.,]\d*)?) *(?:bpm)?$/i.exec(text)?.[1];
+  return Number(digits?.replace(",", "."));
+}
 
 const bpmRange = `BPM is a number from ${PROJECT_LIMITS.minBpm} to ${PROJECT_LIMITS.maxBpm}`;
 const title = line("Title", PROJECT_LIMITS.title).min(1, "Enter a title");
@@ -38,11 +62,14 @@ export const projectPatchSchema = object({
   title,
   genre: optionalLine("Genre", PROJECT_LIMITS.genre),
   bpm: number()
+    .transform((_cast: unknown, typed: unknown) => readBpm(typed))
     .typeError(bpmRange)
     .min(PROJECT_LIMITS.minBpm, bpmRange)
     .max(PROJECT_LIMITS.maxBpm, bpmRange)
     .nullable(),
-  key: optionalLine("Key", PROJECT_LIMITS.key),
+  key: optionalLine("Key", PROJECT_LIMITS.key).transform((key: unknown) =>
+    typeof key === "string" ? readKey(key) : key,
+  ),
   currentVersionId: idSchema,
 });
 export type ProjectPatch = InferType<typeof projectPatchSchema>;
