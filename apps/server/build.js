@@ -1,0 +1,30 @@
+import { readFileSync, rmSync } from "node:fs";
+import { join } from "node:path";
+import { build } from "esbuild";
+
+const here = import.meta.dirname;
+const manifest = JSON.parse(readFileSync(join(here, "../../package.json")));
+
+rmSync(join(here, "dist"), { recursive: true, force: true });
+
+await build({
+  absWorkingDir: here,
+  entryPoints: {
+    main: "src/main.ts",
+    wasmFfmpeg: "src/adapters/decoder/wasmFfmpeg.js",
+  },
+  outdir: "dist",
+  bundle: true,
+  // What is imported on demand, such as the S3 client, loads only when used.
+  splitting: true,
+  format: "esm",
+  platform: "node",
+  target: "node20.19",
+  // The installed package depends on these and on nothing else.
+  external: Object.keys(manifest.dependencies),
+  banner: {
+    // Bundled CommonJS packages need require() for Node's own modules.
+    js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);',
+  },
+  logLevel: "warning",
+});

@@ -1,0 +1,100 @@
+import { afterAll, beforeAll } from "vitest";
+
+import { ApiClient, signUp } from "@mixver/testkit/client";
+
+import { createClock } from "../adapters/clock";
+import type { Adapters, Context } from "../context";
+import { closeContext, openContext } from "../openContext";
+import { startServer, type RunningServer } from "../server";
+import { readSettings } from "../settings";
+import { freshStorage, type TestStorage } from "./storage";
+
+export interface TestServerOptions {
+  env?: Record<string, string>;
+  adapters?: Partial<Adapters>;
+  /** False starts it without --local. */
+  local?: boolean;
+}
+
+/** Runs at the real pace, from wherever a test has put it. */
+function createTestClock() {
+  let offsetMs = 0;
+  return {
+    ...createClock(() => Date.now() + offsetMs),
+    set(time: Date | string) {
+      offsetMs = new Date(time).getTime() - Date.now();
+    },
+    advance(ms: number) {
+      offsetMs += ms;
+    },
+  };
+}
+
+/** The real server in this process, on a loopback port and its own storage. */
+export class TestServer {
+  readonly clock = createTestClock();
+  ctx!: Context;
+  url!: string;
+  nobody!: ApiClient;
+  #running!: RunningServer;
+  #storage!: TestStorage;
+
+  constructor(private readonly options: TestServerOptions = {}) {}
+
+  async start() {
+    this.#storage = await freshStorage();
+    await this.#open("0");
+    return this;
+  }
+
+  async stop() {
+    await this.#close();
+    await this.#storage.remove();
+  }
+
+  /** Stops and starts again on the same storage and port. */
+  async restart() {
+    await this.#close();
+    await this.#open(new URL(this.url).port);
+  }
+
+  signUp(profile?: Parameters<typeof signUp>[1]) {
+    return signUp(this.url, profile);
+  }
+
+  /** Waits until no job is due or running. */
+  jobsDone() {
+    return this.#running.jobs.idle();
+  }
+
+  async mediaKeys() {
+    const keys: string[] = [];
+    for await (const key of this.ctx.media.list()) keys.push(key);
+    return keys.sort();
+  }
+
+  async #open(PORT: string) {
+    const { env, adapters, local = true } = this.options;
+    const settings = readSettings(
+      { LOG_LEVEL: "error", ...this.#storage.env, PORT, ...env },
+      local,
+    );
+    this.ctx = await openContext(settings, { clock: this.clock, ...adapters });
+    this.#running = await startServer(this.ctx);
+    this.url = this.#running.url;
+    this.nobody = new ApiClient(this.url);
+  }
+
+  async #close() {
+    await this.#running.stop();
+    await closeContext(this.ctx);
+  }
+}
+
+/** One server for the tests of a file or a `describe`. */
+export function useTestServer(options?: TestServerOptions): TestServer {
+  const server = new TestServer(options);
+  beforeAll(async () => void (await server.start()));
+  afterAll(() => server.stop());
+  return server;
+}

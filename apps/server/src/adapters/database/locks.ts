@@ -1,0 +1,20 @@
+import { PostgresAdapter, sql, type Kysely } from "kysely";
+
+export function isPostgres<Tables>(db: Kysely<Tables>): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+/**
+ * Makes other transactions that ask for this lock wait until this one ends.
+ * SQLite needs nothing: it runs one write transaction at a time.
+ */
+export async function holdLock<Tables>(
+  transaction: Kysely<Tables>,
+  lockId: string,
+): Promise<void> {
+  if (isPostgres(transaction)) {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${lockId}, 0))`.execute(
+      transaction,
+    );
+  }
+}

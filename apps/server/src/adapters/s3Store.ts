@@ -1,0 +1,181 @@
+import { createReadStream, createWriteStream } from "node:fs";
+import { stat, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import type { Readable } from "node:stream";
+import { pipeline } from "node:stream/promises";
+import { S3, S3ServiceException } from "@aws-sdk/client-s3";
+
+import type { S3Settings } from "../settings";
+import { MissingMediaError, type MediaStore } from "./mediaStore";
+import { withScratchIn } from "./scratch";
+
+// Each listener holds a connection for as long as a song plays.
+const AGENT = { keepAlive: true, maxSockets: Infinity };
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Null when the store answers that there is no such object or upload. */
+async function unlessGone<Result>(
+  call: Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await call;
+  } catch (error) {
+    const isGone =
+      error instanceof S3ServiceException &&
+      ["NotFound", "NoSuchKey", "NoSuchUpload"].includes(error.name);
+    if (isGone) return null;
+    throw error;
+  }
+}
+
+async function fileBody(
+  path: string,
+): Promise<{ Body: Readable; ContentLength: number }> {
+  return {
+    ContentLength: (await stat(path)).size,
+    Body: createReadStream(path),
+  };
+}
+
+export function createS3Store(
+  { bucket: Bucket, endpoint, region }: S3Settings,
+  scratchFolder: string,
+): MediaStore {
+  // The pinned SDK supports Node 20; its notice is about later releases.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true";
+  const s3 = new S3({
+    endpoint,
+    region,
+    forcePathStyle: endpoint !== undefined,
+    // Many compatible stores reject the newer checksums; we hash for ourselves.
+    requestChecksumCalculation: "WHEN_REQUIRED",
+    responseChecksumValidation: "WHEN_REQUIRED",
+    requestHandler: {
+      httpAgent: AGENT,
+      httpsAgent: AGENT,
+      connectionTimeout: CONNECT_TIMEOUT_MS,
+    },
+  });
+
+  async function* keysUnder(Prefix: string): AsyncIterable<string> {
+    let ContinuationToken: string | undefined;
+    do {
+      const page = await s3.listObjectsV2({
+        Bucket,
+        Prefix,
+        ContinuationToken,
+      });
+      yield* (page.Contents ?? []).flatMap(({ Key }) => Key ?? []);
+      ContinuationToken = page.NextContinuationToken;
+    } while (ContinuationToken);
+  }
+
+  async function abortUploadsUnder(Prefix: string): Promise<void> {
+    for (let more = true; more;) {
+      const page = await unlessGone(
+        s3.listMultipartUploads({ Bucket, Prefix }),
+      );
+      for (const { Key, UploadId } of page?.Uploads ?? []) {
+        await unlessGone(s3.abortMultipartUpload({ Bucket, Key, UploadId }));
+      }
+      more = page?.IsTruncated ?? false;
+    }
+  }
+
+  const store: MediaStore = {
+    async put(Key, Body) {
+      await s3.putObject({ Bucket, Key, Body });
+    },
+
+    async putFile(Key, scratchPath) {
+      await s3.putObject({ Bucket, Key, ...(await fileBody(scratchPath)) });
+    },
+
+    async size(Key) {
+      const head = await unlessGone(s3.headObject({ Bucket, Key }));
+      return head?.ContentLength ?? null;
+    },
+
+    async read(Key, range) {
+      const Range = range && `bytes=${range.start}-${range.end}`;
+      const object = await unlessGone(s3.getObject({ Bucket, Key, Range }));
+      if (!object) throw new MissingMediaError(Key);
+      return object.Body as Readable;
+    },
+
+    withLocalFile: (key, work) =>
+      store.withScratch(async (folder) => {
+        const path = join(folder, "file");
+        await pipeline(await store.read(key), createWriteStream(path));
+        return work(path);
+      }),
+
+    withScratch: (work) => withScratchIn(scratchFolder, work),
+
+    list: () => keysUnder(""),
+
+    async isEmpty() {
+      const { Contents } = await s3.listObjectsV2({ Bucket, MaxKeys: 1 });
+      return !Contents?.length;
+    },
+
+    async remove(Key) {
+      await s3.deleteObject({ Bucket, Key });
+    },
+
+    async removePrefix(prefix) {
+      await abortUploadsUnder(`${prefix}/`);
+      for await (const key of keysUnder(`${prefix}/`)) await store.remove(key);
+    },
+
+    freeBytes: async () => Infinity,
+
+    async beginUpload(Key) {
+      const { UploadId } = await s3.createMultipartUpload({ Bucket, Key });
+      if (!UploadId) throw new Error("The store gave the upload no id");
+      return UploadId;
+    },
+
+    // Spooled first: S3 drops a connection that a slow phone leaves idle, and
+    // a part that fails its check must not replace a good one.
+    writePart: ({ key: Key, uploadId: UploadId }, { number }, body) =>
+      store.withScratch(async (folder) => {
+        const path = join(folder, "part");
+        await writeFile(path, body);
+        const part = await unlessGone(
+          s3.uploadPart({
+            Bucket,
+            Key,
+            UploadId,
+            PartNumber: number,
+            ...(await fileBody(path)),
+          }),
+        );
+        if (!part?.ETag) throw new MissingMediaError(Key);
+        return part.ETag;
+      }),
+
+    async completeUpload({ key: Key, uploadId: UploadId }, tags) {
+      const Parts = tags.map((ETag, index) => ({
+        ETag,
+        PartNumber: index + 1,
+      }));
+      const completed = await unlessGone(
+        s3.completeMultipartUpload({
+          Bucket,
+          Key,
+          UploadId,
+          MultipartUpload: { Parts },
+        }),
+      );
+      if (!completed && (await store.size(Key)) === null) {
+        throw new MissingMediaError(Key);
+      }
+    },
+
+    async abortUpload({ key: Key, uploadId: UploadId }) {
+      await unlessGone(s3.abortMultipartUpload({ Bucket, Key, UploadId }));
+    },
+  };
+  return store;
+}

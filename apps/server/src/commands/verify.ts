@@ -1,0 +1,3 @@
+export async function verify(..._args: unknown[]): Promise<number> {
+  return 1;
+}

@@ -1,0 +1,56 @@
+import type { Context } from "../context";
+import {
+  finishJob,
+  LEASE_MS,
+  postponeJob,
+  renewLease,
+  type LeasedJob,
+} from "../services/jobLeases";
+import type { JobHandler } from "./handler";
+
+export const MAX_ATTEMPTS = 5;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 60 * 60 * 1000;
+
+/** Runs a leased job once, and records what is to happen to it next. */
+export async function attemptJob(
+  ctx: Context,
+  handler: JobHandler,
+  job: LeasedJob,
+  stop: AbortController,
+): Promise<void> {
+  const { kind, subject, attempts } = job;
+  const renewal = setInterval(() => {
+    renewLease(ctx, job).then(
+      (stillOurs) => stillOurs || stop.abort(),
+      (err) => ctx.log.warn({ err, kind }, "Could not renew a job's lease"),
+    );
+  }, LEASE_MS / 4);
+
+  let failure: { error: unknown } | undefined;
+  try {
+    await handler.run(ctx, subject, stop.signal);
+  } catch (error) {
+    failure = { error };
+  } finally {
+    clearInterval(renewal);
+  }
+
+  if (stop.signal.aborted) return postponeJob(ctx, job, 0, attempts - 1);
+  if (failure) {
+    ctx.log.error({ err: failure.error, kind, attempts }, "A job failed");
+    if (!handler.giveUp || attempts < MAX_ATTEMPTS) {
+      const delayMs = FIRST_RETRY_MS * 4 ** (attempts - 1);
+      return postponeJob(
+        ctx,
+        job,
+        Math.min(delayMs, LONGEST_RETRY_MS),
+        attempts,
+      );
+    }
+    await handler.giveUp(ctx, subject, failure.error);
+  }
+  return handler.everyMs
+    ? postponeJob(ctx, job, handler.everyMs, 0)
+    : finishJob(ctx, job);
+}

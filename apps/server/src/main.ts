@@ -1,0 +1,98 @@
+#!/usr/bin/env node
+import { readFileSync } from "node:fs";
+import { resolve } from "node:path";
+import { parseArgs } from "node:util";
+
+import type { Context } from "./context";
+import { errorCode, errorMessage, SetupError } from "./errors";
+import { packagePath } from "./packageRoot";
+import { readSettings } from "./settings";
+
+const USAGE = `Usage: mixver [--local] [command]
+
+Commands:
+  (none)       Start the server
+  verify       Re-hash every original, and name each damaged or missing one
+  backup DIR   Make or update a copy in DIR, which is itself a working DATA_DIR
+  move         Copy the embedded DATA_DIR into DATABASE_URL and S3_BUCKET
+
+Options:
+  --local      Let this computer sign in with the code 000000
+  --help       Show this text
+  --version    Show the version
+
+Settings come from the environment:
+  HOST, PORT               Where to listen (127.0.0.1, 4000)
+  DATA_DIR                 Where the database and audio are kept
+  PUBLIC_URL               The address that share links use
+  SMTP_URL, MAIL_FROM      The mail server that sends sign-in codes
+  DATABASE_URL             PostgreSQL, in place of SQLite
+  S3_BUCKET, S3_ENDPOINT   An S3 store, in place of the disk (with AWS_*)
+  TRUST_PROXY              Proxies whose X-Forwarded-For is believed
+  CORS_ORIGINS             Other sites whose pages may call the API
+  PROFILE_ALLOW_HOSTS      Private hosts that catalog sync may read
+  IMAGE_API_URL            Your own image server, for cover art
+  LOG_LEVEL                debug, info, warn, error or silent`;
+
+type Command = (ctx: Context) => Promise<number>;
+
+/** Loads only what the command needs. */
+async function loadCommand(words: string[]): Promise<Command> {
+  const [name, folder, ...rest] = words;
+  if (name === undefined) return (await import("./serve")).serve;
+  if (name === "verify" && !folder) {
+    return (await import("./commands/verify")).verify;
+  }
+  if (name === "backup" && folder && rest.length === 0) {
+    const { backup } = await import("./commands/backup");
+    return (ctx) => backup(ctx, resolve(folder));
+  }
+  throw new SetupError(
+    name === "backup"
+      ? "backup takes one folder: mixver backup DIR"
+      : `"${words.join(" ")}" is not a command. See mixver --help.`,
+  );
+}
+
+function installedVersion(): string {
+  const manifest = readFileSync(packagePath("package.json"), "utf8");
+  return (JSON.parse(manifest) as { version: string }).version;
+}
+
+async function main(): Promise<number> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      local: { type: "boolean", default: false },
+      help: { type: "boolean", short: "h" },
+      version: { type: "boolean", short: "v" },
+    },
+  });
+  if (values.help || values.version) {
+    console.log(values.help ? USAGE : installedVersion());
+    return 0;
+  }
+  const settings = readSettings(process.env, values.local);
+  const command = await loadCommand(positionals);
+  const { openContext, closeContext } = await import("./openContext");
+  const ctx = await openContext(settings);
+  try {
+    return await command(ctx);
+  } finally {
+    await closeContext(ctx);
+  }
+}
+
+try {
+  process.exitCode = await main();
+} catch (error) {
+  if (errorCode(error)?.startsWith("ERR_PARSE_ARGS")) {
+    const [problem] = errorMessage(error).split(". ");
+    console.error(`mixver: ${problem}. See mixver --help.`);
+  } else if (error instanceof SetupError) {
+    console.error(`mixver: ${error.message}`);
+  } else {
+    throw error;
+  }
+  process.exitCode = 1;
+}

@@ -1,0 +1,120 @@
+import { sql, type Expression, type SqlBool } from "kysely";
+
+import type { Page } from "@mixver/contract/common";
+import type { Stage } from "@mixver/contract/versions";
+
+import { keyPage, type PageRequest } from "./paging";
+import type { Db } from "./schema";
+import type { ProjectRow } from "./tables/projects";
+
+export interface ProjectCardRow extends ProjectRow {
+  currentNumber: number | null;
+  currentLabel: string | null;
+  currentStage: Stage | null;
+  versionCount: number | null;
+}
+
+/** A project matches by all of the terms, or by any of the keys. */
+export interface ProjectSearch {
+  terms: string[];
+  keys: string[];
+}
+
+function selectCards(db: Db, ownerId: string) {
+  return db
+    .selectFrom("projects")
+    .leftJoin("versions as current", "current.id", "projects.currentVersionId")
+    .selectAll("projects")
+    .select((project) => [
+      "current.number as currentNumber",
+      "current.label as currentLabel",
+      "current.stage as currentStage",
+      project
+        .selectFrom("versions")
+        .select((version) => version.fn.countAll<number>().as("count"))
+        .whereRef("versions.projectId", "=", "projects.id")
+        .as("versionCount"),
+    ])
+    .where("projects.ownerId", "=", ownerId);
+}
+
+function containsTerm(term: string): Expression<SqlBool> {
+  const pattern = `%${term.replace(/[%_!]/g, "!$&")}%`;
+  return sql`(
+    projects.search_text like ${pattern} escape '!'
+    or exists (
+      select 1 from versions
+      where versions.project_id = projects.id and versions.deleted_at is null
+        and versions.search_text like ${pattern} escape '!'))`;
+}
+
+export function pageProjectCards(
+  db: Db,
+  ownerId: string,
+  { terms, keys }: ProjectSearch,
+  page: PageRequest,
+): Promise<Page<ProjectCardRow>> {
+  const matches = selectCards(db, ownerId).where((project) =>
+    project.or([
+      project.and(terms.map(containsTerm)),
+      ...keys.map((key) => project("projects.key", "=", key)),
+    ]),
+  );
+  return keyPage(matches, page, {
+    by: { updatedAt: "projects.updatedAt", id: "projects.id" },
+    direction: "desc",
+  });
+}
+
+export function findProjectCard(
+  db: Db,
+  ownerId: string,
+  id: string,
+): Promise<ProjectCardRow | undefined> {
+  return selectCards(db, ownerId)
+    .where("projects.id", "=", id)
+    .executeTakeFirst();
+}
+
+export function findProject(
+  db: Db,
+  match:
+    | { ownerId: string; id: string }
+    | { artworkId: string }
+    | { storageId: string },
+): Promise<ProjectRow | undefined> {
+  return db
+    .selectFrom("projects")
+    .selectAll()
+    .where((project) => project.and(match))
+    .executeTakeFirst();
+}
+
+export async function insertProject(
+  db: Db,
+  project: ProjectRow,
+): Promise<void> {
+  await db.insertInto("projects").values(project).execute();
+}
+
+export async function updateProject(
+  db: Db,
+  id: string,
+  change: Partial<ProjectRow> & { updatedAt: string },
+): Promise<void> {
+  await db.updateTable("projects").set(change).where("id", "=", id).execute();
+}
+
+export async function deleteProject(db: Db, id: string): Promise<void> {
+  await db.deleteFrom("projects").where("id", "=", id).execute();
+}
+
+export async function hasStoredOriginals(db: Db): Promise<boolean> {
+  const version = await db
+    .selectFrom("versions")
+    .select("id")
+    .where("originalKey", "is not", null)
+    .limit(1)
+    .executeTakeFirst();
+  return version !== undefined;
+}

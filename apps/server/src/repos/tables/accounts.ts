@@ -1,0 +1,31 @@
+export interface UserRow {
+  id: string;
+  email: string;
+  displayName: string;
+  artistName: string;
+  streamingProfileId: string | null;
+  artAllowanceUsed: number;
+  allowanceMonth: string;
+  createdAt: string;
+}
+
+export interface SessionRow {
+  id: string;
+  userId: string;
+  tokenHash: string;
+  method: "local" | "code";
+  createdAt: string;
+}
+
+export interface SignInCodeRow {
+  emailHash: string;
+  codeHash: string;
+  tries: number;
+  expiresAt: string;
+}
+
+export interface AccountTables {
+  users: UserRow;
+  sessions: SessionRow;
+  signInCodes: SignInCodeRow;
+}

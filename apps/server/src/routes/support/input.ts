@@ -1,0 +1,65 @@
+import { Readable } from "node:stream";
+import type { FastifyRequest } from "fastify";
+import { ValidationError, type AnyObjectSchema, type InferType } from "yup";
+
+import { AppError } from "../../errors";
+
+/** Reads a body or query by its schema. Unknown fields are dropped. */
+export function parse<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  input: unknown = {},
+): InferType<Schema> {
+  const isObject = typeof input === "object" && input !== null;
+  if (!isObject || Array.isArray(input) || input instanceof Readable) {
+    throw new AppError("invalid", "The body must be a JSON object.");
+  }
+  // yup would take a field named "constructor" for one of the schema's.
+  const known = Object.entries(input).filter(([name]) =>
+    Object.hasOwn(schema.fields, name),
+  );
+  try {
+    return schema.validateSync(Object.fromEntries(known), {
+      abortEarly: false,
+      stripUnknown: true,
+    });
+  } catch (error) {
+    if (!(error instanceof ValidationError)) throw error;
+    const fields: Record<string, string> = {};
+    for (const { path, message } of error.inner) {
+      if (path) fields[path] ??= message;
+    }
+    throw new AppError("invalid", error.errors[0] ?? error.message, { fields });
+  }
+}
+
+export function param(request: FastifyRequest, name: string): string {
+  const value = (request.params as Record<string, string | undefined>)[name];
+  if (value === undefined) throw new Error(`This route has no :${name}`);
+  // No id holds a NUL, and PostgreSQL would refuse the query.
+  return value.replaceAll("\0", "\ufffd");
+}
+
+/** A binary body, refused as soon as it is known to pass `maxBytes`. */
+export async function* limitedBody(
+  request: FastifyRequest,
+  maxBytes: number,
+  tooLarge: string,
+): AsyncIterable<Uint8Array> {
+  const { body, headers } = request;
+  if (!(body instanceof Readable)) {
+    throw new AppError(
+      "unsupported_format",
+      "Send the file's bytes as application/octet-stream.",
+    );
+  }
+  const check = (bytes: number): void => {
+    if (bytes > maxBytes) throw new AppError("too_large", tooLarge);
+  };
+  check(Number(headers["content-length"]));
+  let received = 0;
+  // Left open on a refusal, so that the answer can still be sent.
+  for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+    check((received += (chunk as Buffer).length));
+    yield chunk as Buffer;
+  }
+}

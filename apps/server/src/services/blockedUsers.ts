@@ -1,0 +1,3 @@
+export async function blockedUserIds(..._args: unknown[]): Promise<string[]> {
+  return [];
+}

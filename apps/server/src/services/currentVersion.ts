@@ -1,0 +1,3 @@
+export async function chooseCurrentVersion(
+  ..._args: unknown[]
+): Promise<void> {}

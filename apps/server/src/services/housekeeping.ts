@@ -1,0 +1,23 @@
+import { join } from "node:path";
+
+import { REQUEST_LIMITS } from "@mixver/contract/common";
+
+import { SCRATCH_FOLDER } from "../adapters/diskStore";
+import { sweepScratch } from "../adapters/scratch";
+import type { Context } from "../context";
+import { deleteIdempotencyKeysBefore } from "../repos/idempotencyKeys";
+import { deleteExpiredRateEvents } from "../repos/rateEvents";
+import { deleteExpiredCodes } from "../repos/signInCodes";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Drops what has outlived its use. */
+export async function tidyUp({ db, clock, settings }: Context): Promise<void> {
+  await deleteExpiredRateEvents(db, clock.iso());
+  await deleteExpiredCodes(db, clock.iso());
+  await deleteIdempotencyKeysBefore(
+    db,
+    clock.iso(-REQUEST_LIMITS.idempotencyKeyDays * DAY_MS),
+  );
+  await sweepScratch(join(settings.dataDir, SCRATCH_FOLDER));
+}

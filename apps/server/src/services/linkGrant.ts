@@ -1,0 +1,3 @@
+export async function linkGrantStands(..._args: unknown[]): Promise<boolean> {
+  return false;
+}

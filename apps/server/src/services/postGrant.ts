@@ -1,0 +1,3 @@
+export async function postGrantStands(..._args: unknown[]): Promise<boolean> {
+  return false;
+}
