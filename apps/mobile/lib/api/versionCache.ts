@@ -1,0 +1,92 @@
+import type { InfiniteData, QueryKey } from "@tanstack/react-query";
+
+import type { Project } from "@mixver/contract/projects";
+import type {
+  Gap,
+  HomeSummary,
+  Version,
+  VersionPage,
+} from "@mixver/contract/versions";
+
+import {
+  including,
+  patching,
+  without,
+  type CacheEditor,
+} from "@/lib/outbox/cacheEditor";
+import { homeKey } from "./home";
+import { projectKeys } from "./projects";
+import { versionKeys } from "./versions";
+
+export type VersionRef = Pick<Version, "id" | "projectId" | "number">;
+export type VersionSummary = VersionRef & Pick<Version, "label" | "stage">;
+
+/** Everything that shows a version, or a project's current one. */
+export const VERSION_VIEWS: QueryKey[] = [
+  versionKeys.all,
+  projectKeys.all,
+  homeKey,
+];
+
+export function showChange(
+  cache: CacheEditor,
+  { id, projectId }: VersionRef,
+  changes: Partial<Version>,
+): void {
+  cache.update<Version>(versionKeys.detail(id), (version) => ({
+    ...version,
+    ...changes,
+  }));
+  cache.updateItems<Version>(versionKeys.list(projectId), (versions) =>
+    patching(versions, id, changes),
+  );
+  cache.update<HomeSummary>(homeKey, (home) => ({
+    ...home,
+    recentUploads: patching(home.recentUploads, id, changes),
+  }));
+}
+
+export function showOnProject(
+  cache: CacheEditor,
+  projectId: string,
+  change: (project: Project) => Partial<Project> | false,
+): void {
+  const changed = (project: Project): Project =>
+    project.id === projectId ? { ...project, ...change(project) } : project;
+  cache.update(projectKeys.detail(projectId), changed);
+  cache.updateItems<Project>(projectKeys.lists, (projects) =>
+    projects.map(changed),
+  );
+}
+
+export function asCurrent(version: VersionSummary | null): Partial<Project> {
+  return {
+    currentVersionId: version?.id ?? null,
+    currentVersion: version && {
+      number: version.number,
+      label: version.label,
+      stage: version.stage,
+    },
+  };
+}
+
+export function showGap(
+  cache: CacheEditor,
+  version: VersionRef,
+  gap: Gap,
+): void {
+  const key = versionKeys.list(version.projectId);
+  cache.updateItems<Version>(key, (versions) => without(versions, version.id));
+  cache.update<InfiniteData<VersionPage>>(key, (list) => ({
+    ...list,
+    pages: list.pages.map((page, index) => ({
+      ...page,
+      gaps: page.gaps
+        .filter(({ number }) => number !== gap.number)
+        .concat(index === 0 ? gap : []),
+    })),
+  }));
+}
+
+export const inHistory = (versions: Version[], version: Version): Version[] =>
+  [...including(versions, version)].sort((a, b) => b.number - a.number);

@@ -1,0 +1,96 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import type {
+  HomeSummary,
+  ProjectExport,
+  Version,
+  Waveform,
+} from "@mixver/contract/versions";
+
+import { api, get } from "./client";
+import { homeKey } from "./home";
+import { itemsOf, pagedQuery, type Pages } from "./paging";
+import { queryClient } from "./queryClient";
+
+export const versionKeys = {
+  all: ["versions"],
+  lists: ["versions", "list"],
+  list: (projectId: string) => ["versions", "list", projectId, "kept"],
+  deleted: (projectId: string) => ["versions", "list", projectId, "deleted"],
+  detail: (id: string) => ["versions", "detail", id],
+} as const;
+
+const listPath = (projectId: string): string =>
+  `/projects/${encodeURIComponent(projectId)}/versions`;
+
+export function fetchVersion(
+  id: string,
+  signal?: AbortSignal,
+): Promise<Version> {
+  return get(`/versions/${encodeURIComponent(id)}`, { signal });
+}
+
+/** Newest first. Each page is a VersionPage, with its gaps. */
+export function useProjectVersions(
+  projectId: string,
+): UseInfiniteQueryResult<Pages<Version>> {
+  return useInfiniteQuery(
+    pagedQuery<Version>(versionKeys.list(projectId), listPath(projectId)),
+  );
+}
+
+export function useDeletedVersions(
+  projectId: string,
+): UseInfiniteQueryResult<Pages<Version>> {
+  return useInfiniteQuery(
+    pagedQuery<Version>(versionKeys.deleted(projectId), listPath(projectId), {
+      deleted: true,
+    }),
+  );
+}
+
+/** The versions that the cached lists under `prefix` hold. */
+export function listedVersions(prefix: readonly string[]): Version[] {
+  return queryClient
+    .getQueriesData<Pages<Version>>({ queryKey: prefix })
+    .flatMap(([, pages]) => itemsOf(pages));
+}
+
+/** Opens at once, offline too, with what a list already knows. */
+export function useVersion(id: string): UseQueryResult<Version> {
+  return useQuery({
+    queryKey: versionKeys.detail(id),
+    queryFn: ({ signal }) => fetchVersion(id, signal),
+    initialData: () =>
+      [
+        ...listedVersions(versionKeys.lists),
+        ...(queryClient.getQueryData<HomeSummary>(homeKey)?.recentUploads ??
+          []),
+      ].find((version) => version.id === id),
+  });
+}
+
+/** The full waveform of a ready version; its overview until that has come. */
+export function usePeaks({
+  id,
+  overview,
+}: Pick<Version, "id" | "overview">): number[] | null {
+  const { data } = useQuery({
+    // Apart from the other keys, since no edit changes a version's audio.
+    queryKey: ["waveform", id],
+    queryFn: ({ signal }) =>
+      get<Waveform>(`/versions/${id}/waveform`, { signal }),
+    staleTime: Infinity,
+  });
+  return data?.peaks ?? overview;
+}
+
+export async function requestExport(projectId: string): Promise<ProjectExport> {
+  return (await api.post<ProjectExport>(`/projects/${projectId}/export`, {}))
+    .data;
+}
