@@ -1,0 +1,10 @@
+import type { PickedAudio } from "@/lib/upload/audioFile";
+
+export interface DropListener {
+  onHover: (isOver: boolean) => void;
+  onDrop: (files: PickedAudio[]) => void;
+}
+
+/** Nothing can be dropped on a phone's screen. */
+export const listenForDrops: ((listener: DropListener) => () => void) | null =
+  null;

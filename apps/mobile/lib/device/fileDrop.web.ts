@@ -1,0 +1,36 @@
+import type { DropListener } from "./fileDrop";
+import { toPickedAudio } from "./heldAudio.web";
+
+/** Takes the files dropped anywhere on the page, until it is told to stop. */
+export function listenForDrops({ onHover, onDrop }: DropListener): () => void {
+  const listening = new AbortController();
+  const on = (
+    name: "dragenter" | "dragover" | "dragleave" | "drop",
+    handle: (transfer: DataTransfer) => void,
+  ): void =>
+    window.addEventListener(
+      name,
+      (event) => {
+        if (!event.dataTransfer?.types.includes("Files")) return;
+        // Otherwise the browser leaves the app to open the file.
+        event.preventDefault();
+        handle(event.dataTransfer);
+      },
+      { signal: listening.signal },
+    );
+
+  // Every element that the pointer crosses is entered and left.
+  let depth = 0;
+  const setDepth = (next: number): void => {
+    depth = Math.max(0, next);
+    onHover(depth > 0);
+  };
+  on("dragenter", () => setDepth(depth + 1));
+  on("dragleave", () => setDepth(depth - 1));
+  on("dragover", (transfer) => (transfer.dropEffect = "copy"));
+  on("drop", ({ files }) => {
+    setDepth(0);
+    onDrop(Array.from(files, (file) => toPickedAudio({ file })));
+  });
+  return () => listening.abort();
+}

@@ -1,0 +1,30 @@
+import { watchOnline } from "@/lib/api/connection";
+
+/** Ends early when the server is reachable again; rejects when aborted. */
+export function pause(ms: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    signal.throwIfAborted();
+    const end = (): void => {
+      clearTimeout(timer);
+      stopWatching();
+      signal.removeEventListener("abort", end);
+      if (signal.aborted) reject(signal.reason);
+      else resolve();
+    };
+    const timer = setTimeout(end, ms);
+    const stopWatching = watchOnline((online) => online && end());
+    signal.addEventListener("abort", end);
+  });
+}
+
+/** Runs the work that it is given one at a time, in order. */
+export function createTurns(): <Result>(
+  work: () => Promise<Result>,
+) => Promise<Result> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const turn = last.then(work);
+    last = Promise.allSettled([turn]);
+    return turn;
+  };
+}

@@ -1,0 +1,14 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+import { PICKER_TYPES, toPickedAudio } from "@/lib/device/heldAudio";
+import type { PickedAudio } from "./audioFile";
+
+/** Opens the system's file picker; gives no file if the user backs out. */
+export async function pickAudio(multiple: boolean): Promise<PickedAudio[]> {
+  const { assets } = await getDocumentAsync({
+    type: PICKER_TYPES,
+    multiple,
+    base64: false,
+  });
+  return (assets ?? []).map(toPickedAudio);
+}
