@@ -1,3 +1,23 @@
-export async function verify(..._args: unknown[]): Promise<number> {
-  return 1;
+import type { Context } from "../context";
+import { describeFinding, verifyAll } from "../services/versions/verification";
+import { showProgress } from "./progress";
+
+/** Gives the exit code: 1 if any original is not intact. */
+export async function verify(ctx: Context): Promise<number> {
+  let checked = 0;
+  let faults = 0;
+  for await (const { total, ...finding } of verifyAll(ctx)) {
+    checked++;
+    if (finding.condition !== "intact") {
+      faults++;
+      console.log(describeFinding(finding));
+    }
+    showProgress("Checked", checked, total);
+  }
+  console.log(
+    faults === 0
+      ? `All originals are intact (${checked} checked).`
+      : `${faults} of ${checked} originals need attention. To repair one, open its version in the app and choose Repair.`,
+  );
+  return faults === 0 ? 0 : 1;
 }

@@ -1,1 +1,17 @@
-export const versionJobs = {};
+import { dropAbandonedUploads } from "../services/versions/abandonedUploads";
+import { prepareDataSaver } from "../services/versions/derivedFiles";
+import { giveUpIngest, ingest } from "../services/versions/ingest";
+import { verifySome } from "../services/versions/verification";
+import type { JobHandlers } from "./handler";
+
+const MINUTE_MS = 60 * 1000;
+
+export const versionJobs: JobHandlers = {
+  ingest: { run: ingest, giveUp: giveUpIngest, concurrency: 4 },
+  dataSaver: { run: prepareDataSaver },
+  dropAbandonedUploads: { run: dropAbandonedUploads, everyMs: 60 * MINUTE_MS },
+  verifyOriginals: {
+    run: (ctx, _subject, signal) => verifySome(ctx, signal),
+    everyMs: 10 * MINUTE_MS,
+  },
+};

@@ -1,8 +1,39 @@
-import { AppError } from "../errors";
-import type { ServedFile } from "./mediaUrls";
+import type { Context } from "../context";
+import { AppError, found } from "../errors";
+import type { VersionRow } from "../repos/tables/versions";
+import { findVersion } from "../repos/versions";
+import type { Grant, MediaFile, ServedFile } from "./mediaUrls";
+import { derivedFile } from "./versions/derivedFiles";
+import { streamExport } from "./versions/export";
+import { downloadName } from "./versions/fileNames";
+import { originalFile, type StoredFile } from "./versions/originalFile";
 
+function audioFile(
+  ctx: Context,
+  version: VersionRow,
+  kind: MediaFile["kind"],
+): Promise<StoredFile> {
+  if (version.deletedAt) {
+    throw new AppError("not_found", "That version has been deleted.");
+  }
+  if (kind === "dataSaver") return derivedFile(ctx, version, "dataSaver");
+  return version.playbackCopyAt
+    ? derivedFile(ctx, version, "playback")
+    : originalFile(ctx, version);
+}
+
+/** What a signed URL of a version, or of a project's export, answers with. */
 export async function resolveVersionFile(
-  ..._args: unknown[]
+  ctx: Context,
+  { kind, ref }: MediaFile,
+  grant: Grant,
 ): Promise<ServedFile> {
-  throw new AppError("not_found", "File not found.");
+  if (grant.kind !== "session" && (kind === "export" || kind === "original")) {
+    throw new AppError("not_found", "Only its owner can download this.");
+  }
+  if (kind === "export") return streamExport(ctx, ref);
+  const version = found(await findVersion(ctx.db, { mediaId: ref }), "Version");
+  if (kind !== "original") return audioFile(ctx, version, kind);
+  const file = await originalFile(ctx, version);
+  return { ...file, downloadName: downloadName(version.fileName) };
 }

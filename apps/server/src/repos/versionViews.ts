@@ -1,0 +1,157 @@
+import type { Page } from "@mixver/contract/common";
+import type { Gap, Stage } from "@mixver/contract/versions";
+
+import { keyPage } from "./paging";
+import type { Db } from "./schema";
+
+/** A version with all that is shown beside it, in one query. */
+function selectViews(db: Db) {
+  return db
+    .selectFrom("versions")
+    .innerJoin("projects", "projects.id", "versions.projectId")
+    .leftJoin("uploads", "uploads.versionId", "versions.id")
+    .leftJoin(
+      "loudnessResults as loudness",
+      "loudness.versionId",
+      "versions.id",
+    )
+    .leftJoin("versions as previous", (join) =>
+      join.on("previous.id", "=", (eb) =>
+        eb
+          .selectFrom("versions as earlier")
+          .select("earlier.id")
+          .whereRef("earlier.projectId", "=", "versions.projectId")
+          .whereRef("earlier.number", "<", "versions.number")
+          .where("earlier.uploadStatus", "=", "ready")
+          .where("earlier.deletedAt", "is", null)
+          .orderBy("earlier.number", "desc")
+          .limit(1),
+      ),
+    )
+    .selectAll("versions")
+    .select((eb) => [
+      "projects.title as projectTitle",
+      "projects.artworkId",
+      "uploads.mediaKey as uploadKey",
+      "loudness.integratedLufs",
+      "loudness.peakDbfs",
+      "loudness.measuredAt",
+      "previous.number as previousNumber",
+      "previous.durationSec as previousDurationSec",
+      "previous.referenceLufs as previousLufs",
+      "previous.referencePeakDbfs as previousPeakDbfs",
+      eb
+        .selectFrom("versions as twin")
+        .select("twin.number")
+        .whereRef("twin.projectId", "=", "versions.projectId")
+        .whereRef("twin.sha256", "=", "versions.sha256")
+        .whereRef("twin.number", "<", "versions.number")
+        .where("twin.deletedAt", "is", null)
+        .orderBy("twin.number")
+        .limit(1)
+        .as("sameAudioAs"),
+    ]);
+}
+
+export type VersionView = Awaited<
+  ReturnType<ReturnType<typeof selectViews>["executeTakeFirstOrThrow"]>
+>;
+
+export async function findViews(
+  db: Db,
+  ownerId: string,
+  ids: string[],
+): Promise<VersionView[]> {
+  if (ids.length === 0) return [];
+  const views = await selectViews(db).where("versions.id", "in", ids).execute();
+  // Filtered here, so that the database looks up by id and not by owner.
+  return views.filter((view) => view.ownerId === ownerId);
+}
+
+export function pageViews(
+  db: Db,
+  projectId: string,
+  query: { cursor?: string; limit: number; deleted: boolean },
+): Promise<Page<VersionView>> {
+  return keyPage(
+    selectViews(db)
+      .where("versions.projectId", "=", projectId)
+      .where("versions.deletedAt", query.deleted ? "is not" : "is", null),
+    query,
+    { by: { number: "versions.number" }, direction: "desc" },
+  );
+}
+
+export function recentViews(
+  db: Db,
+  ownerId: string,
+  limit: number,
+): Promise<VersionView[]> {
+  return selectViews(db)
+    .where("versions.ownerId", "=", ownerId)
+    .where("versions.deletedAt", "is", null)
+    .orderBy("versions.createdAt", "desc")
+    .orderBy("versions.number", "desc")
+    .limit(limit)
+    .execute();
+}
+
+/** The number of the nearest undeleted version above one, if there is any. */
+export async function numberAbove(
+  db: Db,
+  projectId: string,
+  number: number,
+): Promise<number | undefined> {
+  const row = await db
+    .selectFrom("versions")
+    .select("number")
+    .where("projectId", "=", projectId)
+    .where("number", ">", number)
+    .where("deletedAt", "is", null)
+    .orderBy("number")
+    .limit(1)
+    .executeTakeFirst();
+  return row?.number;
+}
+
+/** The gaps strictly between two numbers, highest first. */
+export async function listGaps(
+  db: Db,
+  projectId: string,
+  { above, below }: { above: number; below: number },
+): Promise<Gap[]> {
+  const deleted = await db
+    .selectFrom("versions")
+    .select(["number", "deletedAt as at"])
+    .where("projectId", "=", projectId)
+    .where("number", ">", above)
+    .where("number", "<", below)
+    .where("deletedAt", "is not", null)
+    .$narrowType<{ at: string }>()
+    .execute();
+  const retired = await db
+    .selectFrom("retiredNumbers")
+    .select(["number", "reason", "retiredAt as at"])
+    .where("projectId", "=", projectId)
+    .where("number", ">", above)
+    .where("number", "<", below)
+    .execute();
+  return [
+    ...deleted.map((gap): Gap => ({ ...gap, reason: "deleted" })),
+    ...retired,
+  ].sort((a, b) => b.number - a.number);
+}
+
+/** Projects by their current version's stage; null where there is none. */
+export function countProjectsByStage(
+  db: Db,
+  ownerId: string,
+): Promise<{ stage: Stage | null; count: number }[]> {
+  return db
+    .selectFrom("projects")
+    .leftJoin("versions", "versions.id", "projects.currentVersionId")
+    .select((eb) => ["versions.stage", eb.fn.countAll<number>().as("count")])
+    .where("projects.ownerId", "=", ownerId)
+    .groupBy("versions.stage")
+    .execute();
+}

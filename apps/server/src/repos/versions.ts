@@ -1,0 +1,104 @@
+import type { Insertable } from "kysely";
+
+import type { Db } from "./schema";
+import type { VersionRow, VersionTables } from "./tables/versions";
+
+export function findVersion(
+  db: Db,
+  by: { id: string; ownerId?: string } | { mediaId: string },
+): Promise<VersionRow | undefined> {
+  return db
+    .selectFrom("versions")
+    .selectAll()
+    .where((eb) => eb.and(by))
+    .executeTakeFirst();
+}
+
+export function listAllVersions(
+  db: Db,
+  projectId: string,
+): Promise<VersionRow[]> {
+  return db
+    .selectFrom("versions")
+    .selectAll()
+    .where("projectId", "=", projectId)
+    .orderBy("number")
+    .execute();
+}
+
+export async function insertVersion(
+  db: Db,
+  row: Insertable<VersionRow>,
+): Promise<void> {
+  await db.insertInto("versions").values(row).execute();
+}
+
+export async function updateVersion(
+  db: Db,
+  id: string,
+  changes: Partial<VersionRow>,
+): Promise<void> {
+  await db.updateTable("versions").set(changes).where("id", "=", id).execute();
+}
+
+/** Removes the row for good, and records what became of its number. */
+export async function retireVersion(
+  db: Db,
+  { id, projectId, number }: VersionRow,
+  fate: Pick<VersionTables["retiredNumbers"], "reason" | "retiredAt">,
+): Promise<void> {
+  await db.deleteFrom("versions").where("id", "=", id).execute();
+  await db
+    .insertInto("retiredNumbers")
+    .values({ projectId, number, ...fate })
+    .execute();
+}
+
+export async function highestReadyVersionId(
+  db: Db,
+  projectId: string,
+): Promise<string | null> {
+  const row = await db
+    .selectFrom("versions")
+    .select("id")
+    .where("projectId", "=", projectId)
+    .where("uploadStatus", "=", "ready")
+    .where("deletedAt", "is", null)
+    .orderBy("number", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  return row?.id ?? null;
+}
+
+export async function makeUploadsYield(
+  db: Db,
+  projectId: string,
+  chosenId: string,
+): Promise<void> {
+  await db
+    .updateTable("versions")
+    .set({ yieldsTo: chosenId })
+    .where("projectId", "=", projectId)
+    .where("uploadStatus", "=", "uploading")
+    .execute();
+}
+
+export async function insertPeaks(
+  db: Db,
+  versionId: string,
+  peaks: string,
+): Promise<void> {
+  await db.insertInto("waveforms").values({ versionId, peaks }).execute();
+}
+
+export async function findPeaks(
+  db: Db,
+  versionId: string,
+): Promise<string | undefined> {
+  const row = await db
+    .selectFrom("waveforms")
+    .select("peaks")
+    .where("versionId", "=", versionId)
+    .executeTakeFirst();
+  return row?.peaks;
+}

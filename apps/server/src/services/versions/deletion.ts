@@ -1,0 +1,94 @@
+import type { Context } from "../../context";
+import { AppError } from "../../errors";
+import { revokeVersionLinks } from "../../repos/links";
+import type { VersionRow } from "../../repos/tables/versions";
+import { retireVersion, updateVersion } from "../../repos/versions";
+import { fillCurrentVacancy } from "../currentVersion";
+import { removeMediaLater } from "../jobs";
+import { transact } from "../transactions";
+import { ownVersion } from "./access";
+import { folderOf } from "./mediaKeys";
+import { dropUpload } from "./uploadRecords";
+
+declare module "../../events" {
+  interface ServerEvents {
+    "version:deleted": { versionId: string };
+  }
+}
+
+/** Moves a version to its project's deleted versions. No file is touched. */
+export function deleteVersion(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+): Promise<void> {
+  return transact(ctx, ownerId, async (tx) => {
+    const version = await ownVersion(tx.db, ownerId, id);
+    if (version.deletedAt) return;
+    await updateVersion(tx.db, id, { deletedAt: tx.clock.iso() });
+    await revokeVersionLinks(tx.db, id, tx.clock.iso());
+    await fillCurrentVacancy(tx, version);
+    tx.events.emit("version:deleted", { versionId: id });
+  });
+}
+
+export function restoreVersion(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+): Promise<void> {
+  return transact(ctx, ownerId, async (tx) => {
+    const version = await ownVersion(tx.db, ownerId, id);
+    if (!version.deletedAt) return;
+    await updateVersion(tx.db, id, { deletedAt: null });
+    await fillCurrentVacancy(tx, version);
+  });
+}
+
+async function removeForGood(tx: Context, version: VersionRow): Promise<void> {
+  await dropUpload(tx, version);
+  if (version.originalKey) {
+    await removeMediaLater(tx, folderOf(version.originalKey));
+  }
+  await retireVersion(tx.db, version, {
+    reason: version.uploadStatus === "ready" ? "destroyed" : "discarded",
+    retiredAt: tx.clock.iso(),
+  });
+}
+
+export function destroyVersion(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+): Promise<void> {
+  return transact(ctx, ownerId, async (tx) => {
+    const version = await ownVersion(tx.db, ownerId, id);
+    if (!version.deletedAt) {
+      throw new AppError(
+        "conflict",
+        "Only a deleted version can be deleted forever.",
+        { code: "not_deleted" },
+      );
+    }
+    await removeForGood(tx, version);
+  });
+}
+
+/** Gives up an upload. Its number stays used. */
+export function discardVersion(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+): Promise<void> {
+  return transact(ctx, ownerId, async (tx) => {
+    const version = await ownVersion(tx.db, ownerId, id);
+    if (version.uploadStatus === "ready") {
+      throw new AppError(
+        "conflict",
+        "This version has finished uploading, so it was kept.",
+        { code: "already_ready" },
+      );
+    }
+    await removeForGood(tx, version);
+  });
+}

@@ -1,0 +1,103 @@
+import { join } from "node:path";
+
+import { BadAudioError } from "../../adapters/decoder/decoder";
+import type { Context } from "../../context";
+import { AppError, found } from "../../errors";
+import { updateWhileOriginal } from "../../repos/originals";
+import type { VersionRow } from "../../repos/tables/versions";
+import { findVersion } from "../../repos/versions";
+import { removeMediaLater } from "../jobs";
+import { assertDiskSpace } from "./diskSpace";
+import { derivedKey, folderOf, type DerivedKind } from "./mediaKeys";
+import {
+  CONTENT_TYPES,
+  damagedOriginal,
+  originalFile,
+  type StoredFile,
+} from "./originalFile";
+
+const RECIPES = {
+  playback: { write: "writePlaybackCopy", contentType: CONTENT_TYPES.wav },
+  dataSaver: { write: "writeDataSaverCopy", contentType: CONTENT_TYPES.m4a },
+  metering: { write: "writeMeteringPcm", contentType: CONTENT_TYPES.bytes },
+} as const;
+
+/** By key, so that parallel callers in one process share the work. */
+const beingMade = new Map<string, Promise<void>>();
+
+export async function writeDerivedFile(
+  ctx: Context,
+  originalKey: string,
+  originalPath: string,
+  kind: DerivedKind,
+): Promise<void> {
+  await assertDiskSpace(ctx, 0);
+  await ctx.media.withScratch(async (folder) => {
+    const target = join(folder, kind);
+    await ctx.decoder[RECIPES[kind].write](originalPath, target);
+    await ctx.media.putFile(derivedKey(originalKey, kind), target);
+  });
+}
+
+/** Clears a folder that was written to after its version had let go of it. */
+export async function removeUnlessOriginal(
+  ctx: Context,
+  versionId: string,
+  key: string,
+): Promise<void> {
+  const version = await findVersion(ctx.db, { id: versionId });
+  if (version?.originalKey !== key) await removeMediaLater(ctx, folderOf(key));
+}
+
+async function make(
+  ctx: Context,
+  version: VersionRow,
+  kind: DerivedKind,
+): Promise<void> {
+  if (version.damagedAt) throw damagedOriginal();
+  const { key } = await originalFile(ctx, version);
+  try {
+    await ctx.media.withLocalFile(key, (path) =>
+      writeDerivedFile(ctx, key, path, kind),
+    );
+  } catch (error) {
+    if (!(error instanceof BadAudioError)) throw error;
+    throw new AppError("unprocessable", error.message);
+  } finally {
+    await removeUnlessOriginal(ctx, version.id, key);
+  }
+}
+
+/** A file made from a ready version's original: made now if it is missing. */
+export async function derivedFile(
+  ctx: Context,
+  version: VersionRow,
+  kind: DerivedKind,
+): Promise<StoredFile> {
+  const key = derivedKey(found(version.originalKey, "File"), kind);
+  let size = await ctx.media.size(key);
+  if (size === null) {
+    const work =
+      beingMade.get(key) ??
+      make(ctx, version, kind).finally(() => beingMade.delete(key));
+    beingMade.set(key, work);
+    await work;
+    size = found(await ctx.media.size(key), "File");
+  }
+  return { key, size, contentType: RECIPES[kind].contentType };
+}
+
+/** Makes the AAC copy, and only then lets the version offer it. */
+export async function prepareDataSaver(
+  ctx: Context,
+  mediaId: string,
+): Promise<void> {
+  const version = await findVersion(ctx.db, { mediaId });
+  if (!version?.originalKey || version.damagedAt) return;
+  await derivedFile(ctx, version, "dataSaver");
+  await updateWhileOriginal(
+    ctx.db,
+    { id: version.id, originalKey: version.originalKey },
+    { dataSaverAt: ctx.clock.iso() },
+  );
+}

@@ -1,0 +1,19 @@
+/** Path separators, line breaks, control and text-direction characters. */
+const HARMFUL = /[/\\\p{Cc}\p{Zl}\p{Zp}\u202a-\u202e\u2066-\u2069]/gu;
+const NOT_ON_WINDOWS = /[:*?"<>|]/g;
+const MAX_NAME_BYTES = 255;
+
+/** A name as it went in, but for what could act as a path or a new line. */
+export function downloadName(fileName: string): string {
+  return fileName.trim().replace(HARMFUL, "_");
+}
+
+/** A name that unpacks on any system; a long one keeps its extension. */
+export function portableName(fileName: string): string {
+  const name = downloadName(fileName).replace(NOT_ON_WINDOWS, "_");
+  const dot = name.lastIndexOf(".");
+  const extension = name.slice(dot);
+  const room = new Uint8Array(MAX_NAME_BYTES - Buffer.byteLength(extension));
+  const { read } = new TextEncoder().encodeInto(name.slice(0, dot), room);
+  return name.slice(0, read) + extension;
+}

@@ -1,0 +1,29 @@
+import { posix } from "node:path";
+
+const DERIVED_NAMES = {
+  playback: "playback.wav",
+  dataSaver: "data-saver.m4a",
+  metering: "metering.pcm",
+};
+export type DerivedKind = keyof typeof DERIVED_NAMES;
+
+/**
+ * Each upload has a folder of its own, for the original and all that is made
+ * from it. The name has passed the check of its extension.
+ */
+export function originalKey(uploadFolder: string, fileName: string): string {
+  const extension = fileName.trim().toLowerCase().split(".").at(-1);
+  return `${uploadFolder}/original.${extension}`;
+}
+
+export function folderOf(key: string): string {
+  return posix.dirname(key);
+}
+
+export function derivedKey(original: string, kind: DerivedKind): string {
+  return `${folderOf(original)}/${DERIVED_NAMES[kind]}`;
+}
+
+export function isDerivedKey(key: string): boolean {
+  return Object.values(DERIVED_NAMES).includes(posix.basename(key));
+}
