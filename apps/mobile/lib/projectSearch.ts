@@ -1,12 +1,17 @@
+import { keySpellings } from "@mixver/contract/musicalKey";
 import type { Project } from "@mixver/contract/projects";
+import { foldForSearch } from "@mixver/contract/search";
 
-/** The server's search, for the projects that are on the device. */
+/** Stands in for the server's search, over the projects on the device. */
 export function matchesSearch(
   { title, genre, key }: Project,
   search: string,
 ): boolean {
-  return [title, genre, key]
-    .join(" ")
-    .toLowerCase()
-    .includes(search.toLowerCase());
+  const text = foldForSearch([title, genre, key].join(" "));
+  return (
+    (key !== null && keySpellings(search).includes(key)) ||
+    foldForSearch(search)
+      .split(" ")
+      .every((word) => text.includes(word))
+  );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { verifySchema } from "@mixver/contract/account";
+import { verifySchema, type CodeSent } from "@mixver/contract/account";
 
 import { Button } from "@/components/ui/button";
 import { Field, FormError } from "@/components/ui/field";
@@ -13,9 +13,11 @@ const schema = verifySchema.pick(["code"]);
 
 export function CodeForm({
   applicant,
+  delivery,
   onBack,
 }: {
   applicant: Applicant;
+  delivery: CodeSent["delivery"];
   onBack: () => void;
 }): ReactElement {
   const form = useForm({
@@ -23,6 +25,11 @@ export function CodeForm({
     initialValues: { code: "" },
     onSubmit: ({ code }) => signIn(applicant, code),
   });
+  const hints = {
+    mail: `We sent six digits to ${applicant.email}.`,
+    log: "This server sends no mail. The code is in its log.",
+    local: "This server runs on your own computer, so the code is 000000.",
+  };
   const resend = async (): Promise<void> => {
     await requestCode(applicant);
     form.resetForm();
@@ -35,7 +42,7 @@ export function CodeForm({
         form={form}
         name="code"
         label="Code"
-        hint={`Enter the six digits for ${applicant.email}.`}
+        hint={hints[delivery]}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

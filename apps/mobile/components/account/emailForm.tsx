@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { codeRequestSchema } from "@mixver/contract/account";
+import { codeRequestSchema, type CodeSent } from "@mixver/contract/account";
 
 import { Button } from "@/components/ui/button";
 import { Field, FormError } from "@/components/ui/field";
@@ -21,15 +21,14 @@ export function EmailForm({
 }: {
   applicant: Applicant;
   expired: boolean;
-  onSent: (applicant: Applicant) => void;
+  onSent: (applicant: Applicant, delivery: CodeSent["delivery"]) => void;
 }): ReactElement {
   const [choosingServer, setChoosingServer] = useState(!applicant.serverUrl);
   const form = useForm({
     schema,
     initialValues: applicant,
     async onSubmit(values) {
-      await requestCode(values);
-      onSent(values);
+      onSent(values, await requestCode(values));
     },
   });
 

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Image } from "expo-image";
 
+import type { CodeSent } from "@mixver/contract/account";
+
 import { Text } from "@/components/ui/text";
 import type { Applicant } from "@/lib/account/signIn";
 import { useSession } from "@/stores/session";
@@ -15,7 +17,7 @@ export function SignInScreen(): ReactElement {
     serverUrl,
     email: expiredEmail ?? "",
   });
-  const [codeSent, setCodeSent] = useState(false);
+  const [delivery, setDelivery] = useState<CodeSent["delivery"] | null>(null);
 
   return (
     <WelcomePage>
@@ -38,15 +40,19 @@ export function SignInScreen(): ReactElement {
           Every bounce numbered and kept, from the first rough to the release.
         </Text>
       </View>
-      {codeSent ? (
-        <CodeForm applicant={applicant} onBack={() => setCodeSent(false)} />
+      {delivery ? (
+        <CodeForm
+          applicant={applicant}
+          delivery={delivery}
+          onBack={() => setDelivery(null)}
+        />
       ) : (
         <EmailForm
           applicant={applicant}
           expired={expiredEmail !== null}
-          onSent={(sentTo) => {
+          onSent={(sentTo, sentBy) => {
             setApplicant(sentTo);
-            setCodeSent(true);
+            setDelivery(sentBy);
           }}
         />
       )}

@@ -15,16 +15,18 @@ import { countOf } from "@/lib/format";
 import { useOutbox } from "@/stores/outbox";
 import { confirm, toast } from "@/stores/prompts";
 import { useSession } from "@/stores/session";
+import { useUploads } from "@/stores/uploads";
 
 async function askToSignOut(): Promise<void> {
   const { waiting, refused } = useOutbox.getState();
-  const unsent = waiting.length + refused.length;
+  const unsent =
+    waiting.length + refused.length + useUploads.getState().uploads.length;
   const agreed =
     unsent === 0 ||
     (await confirm({
       title: `Sign out and lose ${countOf(unsent, "change")}?`,
       message:
-        "Signing out clears this device, with all that has not reached the server.",
+        "Signing out clears this device, with the edits and uploads that have not reached the server.",
       confirmLabel: "Sign out anyway",
       destructive: true,
     }));

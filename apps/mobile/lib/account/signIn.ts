@@ -1,4 +1,4 @@
-import type { SignIn } from "@mixver/contract/account";
+import type { CodeSent, SignIn } from "@mixver/contract/account";
 
 import { api } from "@/lib/api/client";
 import { meKey } from "@/lib/api/me";
@@ -17,8 +17,13 @@ const SIGN_OUT_TIMEOUT_MS = 5000;
 export async function requestCode({
   serverUrl,
   email,
-}: Applicant): Promise<void> {
-  await api.post("/auth/code", { email }, { baseURL: serverUrl });
+}: Applicant): Promise<CodeSent["delivery"]> {
+  const { data } = await api.post<CodeSent>(
+    "/auth/code",
+    { email },
+    { baseURL: serverUrl },
+  );
+  return data.delivery;
 }
 
 export async function signIn(
