@@ -1,0 +1,101 @@
+import type { Page } from "@mixver/contract/common";
+import {
+  FEED_LIMITS,
+  type FeedPost,
+  type NewPost,
+} from "@mixver/contract/feed";
+
+import type { Context } from "../../context";
+import { AppError, found } from "../../errors";
+import { newId } from "../../ids";
+import {
+  deletePost,
+  findPost,
+  findShownPost,
+  insertPost,
+  pageShownPosts,
+  type ShownPostRow,
+} from "../../repos/feedPosts";
+import { mapPage, type PageRequest } from "../../repos/paging";
+import { artworkUrls } from "../artwork";
+import { assertRoom } from "../limits";
+import type { Grant } from "../mediaUrls";
+import { ownedProject } from "../projects";
+import { readyVersion } from "../versions/access";
+import { audioUrls } from "../versions/mediaUrls";
+import { takeFeedWrite } from "./writeRate";
+
+function toPost(ctx: Context, row: ShownPostRow): FeedPost {
+  const grant: Grant = { kind: "post", id: row.grantId };
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    artistName: row.artistName,
+    title: row.title,
+    caption: row.caption,
+    audioUrl: audioUrls(ctx, grant, row).audioUrl,
+    durationSec: row.durationSec,
+    ...artworkUrls(ctx, grant, row.artworkId),
+    commentCount: row.commentCount ?? 0,
+    createdAt: row.createdAt,
+  };
+}
+
+export async function listPosts(
+  ctx: Context,
+  viewerId: string,
+  page: PageRequest,
+): Promise<Page<FeedPost>> {
+  const rows = await pageShownPosts(ctx.db, viewerId, page);
+  return mapPage(rows, (row) => toPost(ctx, row));
+}
+
+export async function readPost(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+): Promise<FeedPost> {
+  return toPost(ctx, found(await findShownPost(ctx.db, viewerId, id), "Post"));
+}
+
+/** Call it in the owner's transaction, so that the version cannot go meanwhile. */
+export async function publishPost(
+  tx: Context,
+  ownerId: string,
+  { id = newId(), versionId, caption }: NewPost,
+): Promise<string> {
+  const { projectId } = await readyVersion(tx.db, ownerId, versionId);
+  const earlier = await findPost(tx.db, { versionId });
+  if (earlier) {
+    throw new AppError(
+      "conflict",
+      earlier.hiddenAt
+        ? "This version's post was reported, and is hidden until it is reviewed."
+        : "This version is already in the feed.",
+      { code: "already_posted" },
+    );
+  }
+  const max = FEED_LIMITS.postsPerAccount;
+  await assertRoom(tx, "feedPosts", { ownerId }, max, "posts");
+  await takeFeedWrite(tx, ownerId);
+  const { title } = await ownedProject(tx, ownerId, projectId);
+  await insertPost(tx.db, {
+    id,
+    grantId: newId(),
+    ownerId,
+    versionId,
+    title,
+    caption,
+    createdAt: tx.clock.iso(),
+    hiddenAt: null,
+  });
+  return id;
+}
+
+export async function removePost(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+): Promise<void> {
+  found(await deletePost(ctx.db, { id, ownerId }), "Post");
+}
