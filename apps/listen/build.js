@@ -1,9 +1,8 @@
 import { createHash } from "node:crypto";
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { extname, join, parse } from "node:path";
+import { join, parse } from "node:path";
 import { fileURLToPath } from "node:url";
-import { brotliCompressSync, gzipSync } from "node:zlib";
 import { build } from "esbuild";
 import sharp from "sharp";
 import subsetFont from "subset-font";
@@ -32,11 +31,11 @@ const ASCII = characters(0x20, 0x7e);
 const LATIN = ASCII + characters(0xa0, 0x17f) + characters(0x2010, 0x2026);
 const FONTS = [
   ["DM Sans", 400, "dm-sans/400Regular/DMSans_400Regular", LATIN],
-  ["DM Sans", 700, "dm-sans/700Bold/DMSans_700Bold", LATIN],
+  ["DM Sans", 600, "dm-sans/600SemiBold/DMSans_600SemiBold", LATIN],
   [
     "IBM Plex Mono",
-    500,
-    "ibm-plex-mono/500Medium/IBMPlexMono_500Medium",
+    400,
+    "ibm-plex-mono/400Regular/IBMPlexMono_400Regular",
     ASCII,
   ],
   [
@@ -50,14 +49,9 @@ const FONTS = [
 /** Names the file by its content, so that browsers may keep it for good. */
 async function writeAsset(fileName, bytes) {
   const { name, ext } = parse(fileName);
-  const hash = createHash("sha256").update(bytes).digest("hex").slice(0, 10);
+  const hash = createHash("sha256").update(bytes).digest("hex").slice(0, 20);
   const hashed = `${name}-${hash}${ext}`;
-  const path = join(DIST, "assets", hashed);
-  await writeFile(path, bytes);
-  if ([".js", ".css"].includes(extname(path))) {
-    await writeFile(`${path}.gz`, gzipSync(bytes, { level: 9 }));
-    await writeFile(`${path}.br`, brotliCompressSync(bytes));
-  }
+  await writeFile(join(DIST, "assets", hashed), bytes);
   return `${ASSET_PATH}/${hashed}`;
 }
 

@@ -18,6 +18,11 @@ export const linkId = (location.pathname.split("/")[2] ?? "").slice(
   SHARING_LIMITS.linkIdLength,
 );
 
+function whenToRetry({ headers }: Response): string {
+  const minutes = Math.ceil(Number(headers.get("retry-after")) / 60);
+  return minutes > 0 ? ` Try again in ${minutes} min.` : "";
+}
+
 async function call<Body>(
   path: string,
   init?: RequestInit,
@@ -31,7 +36,7 @@ async function call<Body>(
     });
     const body: unknown = await response.json();
     if (response.ok) return { ok: true, body: body as Body };
-    const { message } = (body as ErrorBody).error;
+    const message = (body as ErrorBody).error.message + whenToRetry(response);
     return { ok: false, gone: response.status === GONE, message };
   } catch {
     return {

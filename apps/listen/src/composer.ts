@@ -101,7 +101,7 @@ export function mountComposer(playback: Playback, live: LiveMix): Composer {
   askName(!name.value);
   playback.watch(showTimes);
 
-  text.oninput = () => write(draft.timeSec);
+  name.oninput = text.oninput = () => write(draft.timeSec);
   move.onclick = () => write(playback.position());
   byId("close-composer").onclick = close;
   changeName.onclick = () => {

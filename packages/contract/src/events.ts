@@ -12,6 +12,8 @@ export const SOCKET_LIMITS = {
   messageBytes: 1024,
   messagesPerMinute: 300,
   versionRooms: 50,
+  /** For one link or one account, on each server process. */
+  sockets: 1000,
 } as const;
 
 export type VersionRoom = `version:${string}`;

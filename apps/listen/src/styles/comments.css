@@ -145,7 +145,7 @@
   flex-wrap: wrap;
   align-items: baseline;
   column-gap: 8px;
-  font-weight: 700;
+  font-weight: 600;
 }
 
 .comment .text {

@@ -42,7 +42,7 @@ button[aria-disabled="true"] {
   min-height: var(--target);
   padding-inline: 16px;
   border-radius: var(--radius-control);
-  font-weight: 700;
+  font-weight: 600;
   white-space: nowrap;
 }
 
@@ -67,7 +67,7 @@ button[aria-disabled="true"] {
   display: inline-block;
   padding: 1px 8px;
   border-radius: 999px;
-  font: 500 var(--font-small) / 1.5 var(--mono);
+  font: 400 var(--font-small) / 1.5 var(--mono);
   white-space: nowrap;
 }
 

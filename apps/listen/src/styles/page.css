@@ -38,6 +38,11 @@ main {
   flex-direction: column;
 }
 
+h1,
+h2 {
+  font-weight: 600;
+}
+
 h2 {
   font-size: var(--font-lead);
 }

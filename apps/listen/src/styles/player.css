@@ -59,7 +59,7 @@
   position: absolute;
   bottom: 100%;
   padding-bottom: 2px;
-  font: 500 var(--font-small) var(--mono);
+  font: 400 var(--font-small) var(--mono);
   white-space: nowrap;
   transform: translateX(calc(var(--at) * -1));
 }
@@ -97,7 +97,7 @@
   background: hsl(var(--accent));
   color: hsl(var(--on-accent));
   font-size: 11px;
-  font-weight: 700;
+  font-weight: 600;
   line-height: 20px;
   content: attr(data-initial);
 }
@@ -154,7 +154,7 @@
 
 .clock {
   flex: 1;
-  font: 500 var(--font-body) var(--mono);
+  font: 400 var(--font-body) var(--mono);
   overflow-wrap: normal;
 }
 
