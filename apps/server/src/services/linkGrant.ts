@@ -1,3 +1,9 @@
-export async function linkGrantStands(..._args: unknown[]): Promise<boolean> {
-  return false;
+import type { Context } from "../context";
+import { findOpenLink } from "../repos/links";
+
+export async function linkGrantStands(
+  ctx: Context,
+  linkId: string,
+): Promise<boolean> {
+  return (await findOpenLink(ctx.db, linkId)) !== undefined;
 }

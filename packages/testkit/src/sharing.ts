@@ -1,0 +1,71 @@
+import type { ShareLink } from "@mixver/contract/links";
+import type { SharedComment, SharedMix } from "@mixver/contract/sharing";
+import type { Version } from "@mixver/contract/versions";
+
+import { ApiClient, type Answer } from "./client";
+
+/** Someone with a link and no account, who keeps cookies as a browser does. */
+export class Listener {
+  readonly #client: ApiClient;
+  #cookie = "";
+
+  constructor(
+    baseUrl: string,
+    readonly linkId: string,
+  ) {
+    this.#client = new ApiClient(baseUrl);
+  }
+
+  open(): Promise<Answer<SharedMix>> {
+    return this.#send("GET", "");
+  }
+
+  comment(
+    fields: object = {},
+    headers: Record<string, string> = {},
+  ): Promise<Answer<SharedComment>> {
+    const comment = {
+      authorName: "Sam",
+      timeSec: 0.5,
+      text: "Nice",
+      ...fields,
+    };
+    return this.#send("POST", "/comments", comment, headers);
+  }
+
+  async #send<Body>(
+    method: string,
+    path: string,
+    body?: object,
+    headers: Record<string, string> = {},
+  ): Promise<Answer<Body>> {
+    const answer = await this.#client.send<Body>(
+      method,
+      `/share/${this.linkId}${path}`,
+      body,
+      { cookie: this.#cookie, ...headers },
+    );
+    this.#cookie =
+      answer.headers.get("set-cookie")?.split(";")[0] ?? this.#cookie;
+    return answer;
+  }
+}
+
+export async function shareVersion(
+  owner: ApiClient,
+  version: Version,
+): Promise<{ link: ShareLink; listener: Listener }> {
+  const link = await owner.post<ShareLink>(`/versions/${version.id}/links`);
+  return { link, listener: new Listener(owner.baseUrl, link.id) };
+}
+
+/** A new project with one ready version, and a link to that version. */
+export async function shareNewMix(
+  owner: ApiClient,
+  file?: Uint8Array,
+  fileName?: string,
+): Promise<{ version: Version; link: ShareLink; listener: Listener }> {
+  const project = await owner.createProject();
+  const version = await owner.upload(project.id, file, fileName);
+  return { version, ...(await shareVersion(owner, version)) };
+}
