@@ -1,0 +1,1 @@
+export { View as VideoAirPlayButton } from "react-native";

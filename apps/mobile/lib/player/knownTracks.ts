@@ -1,0 +1,100 @@
+import type { Page } from "@mixver/contract/common";
+import type { Version } from "@mixver/contract/versions";
+
+import { hasStatus } from "@/lib/api/apiError";
+import { get } from "@/lib/api/client";
+import { useKeptVersions } from "@/stores/keptStore";
+import { rememberTracks, usePlayerStore } from "@/stores/playerStore";
+import { toastError } from "@/stores/prompts";
+import { accountKey } from "@/stores/session";
+import { releaseVersion } from "./keep";
+import { removeEntries } from "./queue";
+import {
+  postTrack,
+  versionTrack,
+  withoutLinks,
+  type PlayablePost,
+  type Track,
+} from "./track";
+import { editQueue } from "./transport";
+
+const IDS_PER_CALL = 100;
+
+function keptTracks(): Track[] {
+  const { kept } = useKeptVersions.getState();
+  return Object.values(kept).map(({ track }) => track);
+}
+
+/** Every track in the queue's memory or kept on this device, by id. */
+export function knownTracks(): Record<string, Track> {
+  return {
+    ...Object.fromEntries(keptTracks().map((track) => [track.id, track])),
+    ...usePlayerStore.getState().tracks,
+  };
+}
+
+/** Takes what is gone out of the queue, and off this device. */
+export function dropTracks(isGone: (track: Track) => boolean): void {
+  const gone = new Set(
+    Object.values(knownTracks())
+      .filter(isGone)
+      .map(({ id }) => id),
+  );
+  if (gone.size === 0) return;
+  editQueue((queue) =>
+    removeEntries(queue, ({ trackId }) => gone.has(trackId)),
+  );
+  for (const id of gone) releaseVersion(id).catch(toastError);
+}
+
+export function updateTracks(tracks: Track[]): void {
+  rememberTracks(tracks);
+  const kept = { ...useKeptVersions.getState().kept };
+  const changed = tracks.filter(({ id }) => id in kept);
+  for (const track of changed) {
+    kept[track.id] = { ...kept[track.id]!, track: withoutLinks(track) };
+  }
+  if (changed.length > 0) useKeptVersions.setState({ kept });
+  editQueue((queue) => queue);
+}
+
+async function fetchVersions(ids: string[]): Promise<Track[]> {
+  const tracks: Track[] = [];
+  for (let start = 0; start < ids.length; start += IDS_PER_CALL) {
+    const { items } = await get<Page<Version>>("/versions", {
+      params: { ids: ids.slice(start, start + IDS_PER_CALL).join(",") },
+    });
+    tracks.push(...items.flatMap((version) => versionTrack(version) ?? []));
+  }
+  return tracks;
+}
+
+async function fetchPost(id: string): Promise<Track[]> {
+  try {
+    return [postTrack(await get<PlayablePost>(`/feed/${id}`))];
+  } catch (error) {
+    if (hasStatus(error, 404)) return [];
+    throw error;
+  }
+}
+
+/**
+ * Asks the server for fresh words and addresses, and drops what it no longer
+ * has. Resolves with the ids that can be played.
+ */
+export async function refreshTracks(ids: string[]): Promise<string[]> {
+  const account = accountKey();
+  const asked = new Set(ids);
+  const isPost = (id: string): boolean =>
+    usePlayerStore.getState().tracks[id]?.kind === "post";
+  const answers = await Promise.all([
+    fetchVersions([...asked].filter((id) => !isPost(id))),
+    ...[...asked].filter(isPost).map(fetchPost),
+  ]);
+  const tracks = answers.flat();
+  if (account !== accountKey()) return [];
+  const found = new Set(tracks.map(({ id }) => id));
+  updateTracks(tracks);
+  dropTracks(({ id }) => asked.has(id) && !found.has(id));
+  return ids.filter((id) => found.has(id));
+}

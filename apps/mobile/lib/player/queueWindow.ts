@@ -1,0 +1,44 @@
+import type { Copy } from "@/stores/playerStore";
+import { currentEntry, neighbours, type Queue, type QueueEntry } from "./queue";
+
+/** iOS rebuilds every later item on each Previous, so the window is bounded. */
+export const WINDOW = { behind: 20, ahead: 20 } as const;
+
+export interface Source {
+  uri: string;
+  copy: Copy;
+}
+
+export interface Slot extends Source {
+  key: number;
+}
+
+export interface QueueWindow {
+  behind: Slot[];
+  current: Slot;
+  ahead: Slot[];
+}
+
+/**
+ * The stretch of the queue for the native playlist, without the entries that
+ * have no source. Null if the current entry is one of those.
+ */
+export function queueWindow(
+  queue: Queue,
+  sourceOf: (trackId: string) => Source | null,
+): QueueWindow | null {
+  const slotsOf = (entry: QueueEntry | undefined): Slot[] => {
+    const source = entry && sourceOf(entry.trackId);
+    return source ? [{ ...source, key: entry.key }] : [];
+  };
+  const [current] = slotsOf(currentEntry(queue));
+  if (!current) return null;
+  const behind = neighbours(queue, -1, WINDOW.behind).flatMap(slotsOf);
+  return {
+    // With no slot behind, the system's Previous would go unnoticed, and a
+    // later reordering could not add one without restarting the track.
+    behind: behind.length > 0 ? behind.reverse() : [current],
+    current,
+    ahead: neighbours(queue, 1, WINDOW.ahead).flatMap(slotsOf),
+  };
+}

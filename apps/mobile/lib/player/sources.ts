@@ -1,0 +1,16 @@
+import { mediaUrl } from "@/lib/api/client";
+import { useKeptFiles } from "@/stores/keptStore";
+import { usePlaybackSettings } from "@/stores/playbackSettings";
+import type { Source } from "./queueWindow";
+import type { Track } from "./track";
+
+/** The copy to play: the kept one, else a stream. Null if none is known yet. */
+export function sourceOf(track: Track | undefined): Source | null {
+  const kept = track && useKeptFiles.getState().uris[track.id];
+  if (kept) return { uri: kept.audio, copy: "kept" };
+  if (!track?.links) return null;
+  const { audioUrl, dataSaverUrl } = track.links;
+  return usePlaybackSettings.getState().dataSaver && dataSaverUrl
+    ? { uri: mediaUrl(dataSaverUrl), copy: "dataSaver" }
+    : { uri: mediaUrl(audioUrl), copy: "stream" };
+}

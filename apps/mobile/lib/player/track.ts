@@ -1,0 +1,92 @@
+import type { AudioFormat, Stage, Version } from "@mixver/contract/versions";
+
+/** Signed addresses. They last only as long as their grant, so none is stored. */
+export interface TrackLinks {
+  audioUrl: string;
+  dataSaverUrl: string | null;
+  artworkUrl: string | null;
+  thumbnailUrl: string | null;
+}
+
+/** What the player knows of a version or of a feed post. */
+export interface Track {
+  id: string;
+  kind: "version" | "post";
+  projectId: string | null;
+  title: string;
+  number: number | null;
+  label: string;
+  stage: Stage | null;
+  /** Null for the account's own music. */
+  artistName: string | null;
+  durationSec: number | null;
+  format: AudioFormat | null;
+  lufs: number | null;
+  /** Null after a restart, until the server has been asked again. */
+  links: TrackLinks | null;
+}
+
+export interface PlayablePost {
+  id: string;
+  title: string;
+  artistName: string;
+  audioUrl: string;
+  artworkUrl: string | null;
+  durationSec: number | null;
+}
+
+/** Null for a version with nothing to play: unfinished, failed or deleted. */
+export function versionTrack(version: Version): Track | null {
+  const { audioUrl, dataSaverUrl, project } = version;
+  if (!audioUrl) return null;
+  return {
+    id: version.id,
+    kind: "version",
+    projectId: version.projectId,
+    title: project.title,
+    number: version.number,
+    label: version.label,
+    stage: version.stage,
+    artistName: null,
+    durationSec: version.durationSec,
+    format: version.format,
+    lufs: version.reference?.integratedLufs ?? null,
+    links: {
+      audioUrl,
+      dataSaverUrl,
+      artworkUrl: project.artworkUrl,
+      thumbnailUrl: project.thumbnailUrl,
+    },
+  };
+}
+
+export function postTrack(post: PlayablePost): Track {
+  return {
+    id: post.id,
+    kind: "post",
+    projectId: null,
+    title: post.title,
+    number: null,
+    label: "",
+    stage: null,
+    artistName: post.artistName,
+    durationSec: post.durationSec,
+    format: null,
+    lufs: null,
+    links: {
+      audioUrl: post.audioUrl,
+      dataSaverUrl: null,
+      artworkUrl: post.artworkUrl,
+      thumbnailUrl: post.artworkUrl,
+    },
+  };
+}
+
+export function withoutLinks(track: Track): Track {
+  return { ...track, links: null };
+}
+
+/** The number comes first, because car displays cut a title short. */
+export function numberedTitle({ number, title }: Track): string {
+  return number === null ? title : `v${number} · ${title}`;
+}

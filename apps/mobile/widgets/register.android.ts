@@ -1,0 +1,5 @@
+import { registerWidgetTaskHandler } from "react-native-android-widget";
+
+import { widgetTask } from "./widgetTask";
+
+registerWidgetTaskHandler(widgetTask);

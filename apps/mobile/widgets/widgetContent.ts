@@ -1,0 +1,35 @@
+import { artistOf, artworkOf } from "@/lib/player/nowPlaying";
+import { numberedTitle } from "@/lib/player/track";
+import { currentTrack, usePlayerStore } from "@/stores/playerStore";
+
+export const PLAYER_LINK = "mixver://player";
+
+export interface WidgetContent {
+  state: "idle" | "playing" | "paused";
+  title: string;
+  artist: string;
+  /** The state in words; empty while idle. */
+  status: string;
+  artworkUri?: string;
+}
+
+export const IDLE_CONTENT: WidgetContent = {
+  state: "idle",
+  title: "Nothing playing",
+  artist: "Tap to choose a mix",
+  status: "",
+};
+
+export function widgetContent(): WidgetContent {
+  const track = currentTrack();
+  const artworkUri = artworkOf(track);
+  if (!track) return { ...IDLE_CONTENT, artworkUri };
+  const isPaused = usePlayerStore.getState().phase === "paused";
+  return {
+    state: isPaused ? "paused" : "playing",
+    title: numberedTitle(track),
+    artist: artistOf(track),
+    status: isPaused ? "Paused" : "Playing",
+    artworkUri,
+  };
+}
