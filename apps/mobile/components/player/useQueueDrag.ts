@@ -1,0 +1,89 @@
+import { useEffect, useRef, useState, type RefObject } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
+
+import type { QueueEntry } from "@/lib/player/queue";
+import { moveInQueue } from "@/lib/player/queueCommands";
+
+const SCROLL_STEP = 10;
+const FRAME_MS = 16;
+
+export interface Drag {
+  entry: QueueEntry;
+  fromIndex: number;
+  toIndex: number;
+}
+
+export interface DragHandlers {
+  start(entry: QueueEntry, index: number): void;
+  update(translationY: number): void;
+  end(isDropped: boolean): void;
+}
+
+/** Follows a dragged row, and scrolls the list while it is held at an edge. */
+export function useQueueDrag(
+  list: RefObject<FlashListRef<QueueEntry> | null>,
+  rowHeight: number,
+  rowCount: number,
+): { drag: Drag | null; top: SharedValue<number>; handlers: DragHandlers } {
+  const [drag, setDrag] = useState<Drag | null>(null);
+  /** The lifted row's distance from the top of the list's frame. */
+  const top = useSharedValue(0);
+  const held = useRef<(Drag & { startTop: number; top: number }) | null>(null);
+  const scrolling = useRef<ReturnType<typeof setInterval>>(undefined);
+  useEffect(() => () => clearInterval(scrolling.current), []);
+
+  const offset = (): number => list.current?.getAbsoluteLastScrollOffset() ?? 0;
+
+  const aim = (): void => {
+    if (!held.current) return;
+    const row = Math.round((held.current.top + offset()) / rowHeight);
+    const toIndex = Math.max(0, Math.min(row, rowCount - 1));
+    if (toIndex === held.current.toIndex) return;
+    held.current.toIndex = toIndex;
+    setDrag({ ...held.current });
+  };
+
+  const scrollAtEdge = (): void => {
+    if (!held.current || !list.current) return;
+    const { top: heldTop, startTop } = held.current;
+    const lowest = list.current.getWindowSize().height - rowHeight;
+    const isUp = heldTop < Math.min(startTop, rowHeight / 2);
+    const isDown = heldTop > Math.max(startTop, lowest - rowHeight / 2);
+    if (!isUp && !isDown) return;
+    const next = offset() + (isUp ? -SCROLL_STEP : SCROLL_STEP);
+    const end = (rowCount - 1) * rowHeight - lowest;
+    list.current.scrollToOffset({
+      offset: Math.max(0, Math.min(next, end)),
+      animated: false,
+    });
+    aim();
+  };
+
+  const handlers: DragHandlers = {
+    start(entry, index) {
+      const startTop = index * rowHeight - offset();
+      const lifted = { entry, fromIndex: index, toIndex: index };
+      held.current = { ...lifted, startTop, top: startTop };
+      top.set(startTop);
+      setDrag(lifted);
+      clearInterval(scrolling.current);
+      scrolling.current = setInterval(scrollAtEdge, FRAME_MS);
+    },
+    update(translationY) {
+      if (!held.current) return;
+      held.current.top = held.current.startTop + translationY;
+      top.set(held.current.top);
+      aim();
+    },
+    end(isDropped) {
+      clearInterval(scrolling.current);
+      if (isDropped && held.current) {
+        moveInQueue(held.current.entry.key, held.current.toIndex);
+      }
+      held.current = null;
+      setDrag(null);
+    },
+  };
+  return { drag, top, handlers };
+}
