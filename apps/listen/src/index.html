@@ -113,7 +113,7 @@
 
       <form id="composer" class="composer" novalidate hidden>
         <div class="row">
-          <h2>Note at <span id="draft-time" class="pill time"></span></h2>
+          <h2>Comment at <span id="draft-time" class="pill time"></span></h2>
           <button
             id="move-draft"
             class="button plain"

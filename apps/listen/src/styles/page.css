@@ -22,7 +22,6 @@ html {
 }
 
 body {
-  position: relative;
   display: flex;
   flex-direction: column;
   max-width: var(--column);
@@ -99,6 +98,7 @@ footer span {
 }
 
 .track {
+  position: relative;
   display: flex;
   align-items: flex-end;
   gap: var(--gutter);
@@ -108,18 +108,18 @@ footer span {
 .glow {
   position: absolute;
   top: 0;
-  left: 0;
+  left: calc(var(--inset) * -1);
   z-index: -1;
-  width: 100%;
-  height: 220px;
-  object-fit: cover;
-  opacity: 0.45;
+  width: calc(100% + var(--inset) * 2);
+  height: 100%;
+  opacity: 0.55;
   filter: blur(48px) saturate(1.4);
   mask-image: linear-gradient(black, transparent);
 }
 
 .artwork {
   flex: none;
+  align-self: flex-start;
   width: 112px;
   height: 112px;
   border-radius: var(--radius-card);

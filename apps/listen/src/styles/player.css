@@ -186,6 +186,16 @@
   font-size: var(--font-small);
 }
 
+@media (max-width: 359px) {
+  .transport {
+    gap: 8px;
+  }
+
+  .clock {
+    font-size: var(--font-small);
+  }
+}
+
 @keyframes spin {
   to {
     transform: rotate(1turn);
