@@ -1,4 +1,4 @@
-import { api, mediaUrl } from "@/lib/api/client";
+import { mediaUrl } from "@/lib/api/client";
 import {
   deleteKeptFiles,
   openKeptFile,
@@ -11,12 +11,6 @@ import {
 } from "@/stores/keptStore";
 import { accountKey } from "@/stores/session";
 import { withoutLinks, type Track, type TrackLinks } from "./track";
-
-/** iOS picks a decoder for a local file by its extension alone. */
-const EXTENSIONS: Record<string, string> = {
-  "audio/mpeg": "mp3",
-  "audio/mp4": "m4a",
-};
 
 const downloads = new Map<string, AbortController>();
 
@@ -63,9 +57,8 @@ async function download(
   { audioUrl, thumbnailUrl }: TrackLinks,
   signal: AbortSignal,
 ): Promise<KeptVersion> {
-  const { headers } = await api.head(audioUrl, { signal });
-  const extension = EXTENSIONS[String(headers["content-type"])] ?? "wav";
-  const audioFile = `${track.id}.${extension}`;
+  // iOS picks a decoder for a local file by its extension alone.
+  const audioFile = `${track.id}.${audioUrl.split(".").at(-1)}`;
   const artworkFile = thumbnailUrl && `${track.id}.artwork.jpg`;
   let sizeBytes = await saveKeptFile(account, audioFile, mediaUrl(audioUrl), {
     signal,

@@ -1,0 +1,73 @@
+import type { Page } from "@playwright/test";
+
+import type { Version } from "@mixver/contract/versions";
+
+import type { ApiClient } from "./client";
+import { synthesizeWav } from "./wav";
+
+export interface Heard {
+  src: string;
+  positionSec: number;
+  volume: number;
+}
+
+/** What `watchAudio` leaves on the page. */
+export interface WatchedPage {
+  audioElements: HTMLAudioElement[];
+}
+
+/** The app's audio elements are not in the document; this collects them. */
+export async function watchAudio(page: Page): Promise<void> {
+  await page.addInitScript(`
+    globalThis.audioElements = [];
+    globalThis.Audio = new Proxy(Audio, {
+      construct(Native, args) {
+        const element = new Native(...args);
+        audioElements.push(element);
+        return element;
+      },
+    });
+  `);
+}
+
+/** Every element that is sounding now. */
+export function heardOn(page: Page): Promise<Heard[]> {
+  return page.evaluate(() =>
+    (globalThis as unknown as WatchedPage).audioElements
+      .filter((one) => !one.paused && !one.muted && one.readyState > 2)
+      .map(({ src, currentTime, volume }) => ({
+        src,
+        positionSec: currentTime,
+        volume,
+      })),
+  );
+}
+
+/** A small file that is long enough for a browser to give it media controls. */
+export function longClip({ seconds = 120, amplitude = 0.25 } = {}): Buffer {
+  return synthesizeWav({ seconds, amplitude, sampleRate: 8000, channels: 1 });
+}
+
+/** A project with one version for each title. */
+export async function uploadSongs(
+  account: ApiClient,
+  titles: string[],
+  file = longClip(),
+): Promise<Version[]> {
+  const versions: Version[] = [];
+  for (const title of titles) {
+    const project = await account.createProject(title);
+    versions.push(await account.upload(project.id, file));
+  }
+  return versions;
+}
+
+/** Adds each version's project to the queue from its own screen. */
+export async function queueSongs(page: Page, songs: Version[]): Promise<void> {
+  for (const { projectId } of songs) {
+    await page.goto(new URL(`/app/project/${projectId}`, page.url()).href);
+    await page.getByRole("button", { name: "Add to queue" }).click();
+    await page.getByText("Added to the queue").waitFor();
+  }
+  await page.getByRole("button", { name: /^Open the player/ }).click();
+}
