@@ -6,7 +6,7 @@ import { parseArgs } from "node:util";
 import type { Context } from "./context";
 import { errorCode, errorMessage, SetupError } from "./errors";
 import { packagePath } from "./packageRoot";
-import { readSettings } from "./settings";
+import { readSettings, type Settings } from "./settings";
 
 const USAGE = `Usage: mixver [--local] [command]
 
@@ -34,18 +34,28 @@ Settings come from the environment:
   IMAGE_API_URL            Your own image server, for cover art
   LOG_LEVEL                debug, info, warn, error or silent`;
 
-type Command = (ctx: Context) => Promise<number>;
+async function onLibrary(
+  settings: Settings,
+  command: (ctx: Context) => Promise<number>,
+): Promise<number> {
+  const { assertEmbeddedLibrary, withContext } = await import("./openContext");
+  if (!settings.databaseUrl) assertEmbeddedLibrary(settings);
+  return withContext(settings, command);
+}
 
-/** Loads only what the command needs. */
-async function loadCommand(words: string[]): Promise<Command> {
+/** Gives the exit code. Each command loads only what it needs. */
+async function run(words: string[], settings: Settings): Promise<number> {
   const [name, folder, ...rest] = words;
-  if (name === undefined) return (await import("./serve")).serve;
+  if (name === undefined) return (await import("./serve")).serve(settings);
   if (name === "verify" && !folder) {
-    return (await import("./commands/verify")).verify;
+    return onLibrary(settings, (await import("./commands/verify")).verify);
   }
   if (name === "backup" && folder && rest.length === 0) {
     const { backup } = await import("./commands/backup");
-    return (ctx) => backup(ctx, resolve(folder));
+    return onLibrary(settings, (ctx) => backup(ctx, resolve(folder)));
+  }
+  if (name === "move" && !folder) {
+    return (await import("./commands/move")).move(settings);
   }
   throw new SetupError(
     name === "backup"
@@ -72,15 +82,7 @@ async function main(): Promise<number> {
     console.log(values.help ? USAGE : installedVersion());
     return 0;
   }
-  const settings = readSettings(process.env, values.local);
-  const command = await loadCommand(positionals);
-  const { openContext, closeContext } = await import("./openContext");
-  const ctx = await openContext(settings);
-  try {
-    return await command(ctx);
-  } finally {
-    await closeContext(ctx);
-  }
+  return run(positionals, readSettings(process.env, values.local));
 }
 
 try {

@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { existsSync } from "node:fs";
 import { access, constants, mkdir } from "node:fs/promises";
 import { join } from "node:path";
 
@@ -111,4 +112,24 @@ export async function openContext(
 export async function closeContext(ctx: Context): Promise<void> {
   await ctx.decoder.close();
   await ctx.db.destroy();
+}
+
+export async function withContext<Result>(
+  settings: Settings,
+  work: (ctx: Context) => Promise<Result>,
+  adapters?: Partial<Adapters>,
+): Promise<Result> {
+  const ctx = await openContext(settings, adapters);
+  try {
+    return await work(ctx);
+  } finally {
+    await closeContext(ctx);
+  }
+}
+
+/** With a mistyped DATA_DIR, a command must not report on a new, empty library. */
+export function assertEmbeddedLibrary({ dataDir }: Settings): void {
+  if (!existsSync(join(dataDir, SQLITE_FILE))) {
+    throw new SetupError(`There is no library in ${dataDir}. Check DATA_DIR.`);
+  }
 }

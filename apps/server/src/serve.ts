@@ -1,6 +1,6 @@
 import { LOCAL_CODE } from "@mixver/contract/account";
 
-import type { Context } from "./context";
+import { withContext } from "./openContext";
 import { startServer } from "./server";
 import type { Settings } from "./settings";
 
@@ -43,12 +43,14 @@ function stopRequested(): Promise<void> {
   });
 }
 
-export async function serve(ctx: Context): Promise<number> {
-  const stopping = stopRequested();
-  const server = await startServer(ctx);
-  console.log(banner(ctx.settings, server.url));
-  await stopping;
-  console.log("Stopping…");
-  await server.stop();
-  return 0;
+export function serve(settings: Settings): Promise<number> {
+  return withContext(settings, async (ctx) => {
+    const stopping = stopRequested();
+    const server = await startServer(ctx);
+    console.log(banner(settings, server.url));
+    await stopping;
+    console.log("Stopping…");
+    await server.stop();
+    return 0;
+  });
 }

@@ -8,7 +8,7 @@ import {
   statfs,
   writeFile,
 } from "node:fs/promises";
-import { dirname, join, relative, sep } from "node:path";
+import { dirname, join, sep } from "node:path";
 import { pipeline } from "node:stream/promises";
 
 import { newId } from "../ids";
@@ -22,6 +22,23 @@ export const SCRATCH_FOLDER = "scratch";
 const READ_CHUNK_BYTES = 256 * 1024;
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
+/** Named by upload, so a late part of an abandoned one cannot reach the next. */
+export function partialKey({ key, uploadId }: Upload): string {
+  return `${key}.${uploadId}.partial`;
+}
+
+/** Passes over hidden files, and folders that are removed during the walk. */
+async function* keysIn(folder: string, prefix: string): AsyncIterable<string> {
+  const entries = await unlessMissing(readdir(folder, { withFileTypes: true }));
+  for (const entry of entries ?? []) {
+    const { name } = entry;
+    if (name.startsWith(".") || name.endsWith(".partial")) continue;
+    if (entry.isDirectory())
+      yield* keysIn(join(folder, name), `${prefix}${name}/`);
+    else yield prefix + name;
+  }
+}
+
 export function createDiskStore(dataDir: string): MediaStore {
   const root = join(dataDir, MEDIA_FOLDER);
 
@@ -33,9 +50,7 @@ export function createDiskStore(dataDir: string): MediaStore {
     return path;
   }
 
-  // Named by upload, so a late part of an abandoned one cannot reach the next.
-  const partialPath = ({ key, uploadId }: Upload): string =>
-    `${pathOf(key)}.${uploadId}.partial`;
+  const partialPath = (upload: Upload): string => pathOf(partialKey(upload));
 
   /** Syncs every folder from the file's own up, as any of them may be new. */
   async function syncFoldersOf(path: string): Promise<void> {
@@ -83,18 +98,7 @@ export function createDiskStore(dataDir: string): MediaStore {
     // Beside the media folder, so that putFile is a rename and not a copy.
     withScratch: (work) => withScratchIn(join(dataDir, SCRATCH_FOLDER), work),
 
-    async *list() {
-      const entries = await readdir(root, {
-        recursive: true,
-        withFileTypes: true,
-      });
-      for (const entry of entries.filter((entry) => entry.isFile())) {
-        yield relative(root, join(entry.parentPath, entry.name)).replaceAll(
-          sep,
-          "/",
-        );
-      }
-    },
+    list: () => keysIn(root, ""),
 
     async isEmpty() {
       const names = (await unlessMissing(readdir(root))) ?? [];

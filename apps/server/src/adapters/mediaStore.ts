@@ -40,7 +40,7 @@ export interface MediaStore {
   withScratch<Result>(
     work: (folder: string) => Promise<Result>,
   ): Promise<Result>;
-  /** Every key, in no particular order. */
+  /** Every whole file's key, in no particular order. */
   list(): AsyncIterable<string>;
   isEmpty(): Promise<boolean>;
   remove(key: string): Promise<void>;

@@ -10,7 +10,7 @@ export async function withScratchIn<Result>(
   work: (folder: string) => Promise<Result>,
 ): Promise<Result> {
   await mkdir(parent, { recursive: true });
-  const folder = await mkdtemp(join(parent, "work-"));
+  const folder = await mkdtemp(join(parent, "mixver-"));
   try {
     return await work(folder);
   } finally {

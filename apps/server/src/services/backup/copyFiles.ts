@@ -11,7 +11,7 @@ import { isDerivedKey } from "../versions/mediaKeys";
 export type CopyOutcome = "present" | "copied" | "faulty";
 
 /** False if the file has gone, or `accept` turns the copy down. */
-function copyFile(
+export function copyFile(
   ctx: Context,
   target: MediaStore,
   key: string,

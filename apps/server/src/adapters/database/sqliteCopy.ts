@@ -1,0 +1,28 @@
+import Database from "better-sqlite3";
+
+import { errorCode, SetupError } from "../../errors";
+
+/**
+ * Copies a database that no server is using, and keeps servers out of it until
+ * `work` is done, so that nothing is written that the copy lacks.
+ */
+export async function withFrozenCopy<Result>(
+  file: string,
+  copy: string,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const sqlite = new Database(file, { fileMustExist: true, timeout: 0 });
+  try {
+    try {
+      sqlite.pragma("locking_mode = EXCLUSIVE");
+      sqlite.exec("begin exclusive; commit");
+    } catch (error) {
+      if (errorCode(error) !== "SQLITE_BUSY") throw error;
+      throw new SetupError(`A server is using ${file}. Stop it first.`);
+    }
+    await sqlite.backup(copy);
+    return await work();
+  } finally {
+    sqlite.close();
+  }
+}
