@@ -35,6 +35,7 @@ export const PROFILE_LIMITS = {
   releases: 500,
   /** Of one page, once it is decompressed. */
   pageBytes: 3 * 1024 * 1024,
+  elements: 50_000,
   nesting: 512,
   redirects: 5,
   pageMs: 10_000,

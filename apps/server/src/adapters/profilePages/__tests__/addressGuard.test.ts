@@ -1,0 +1,93 @@
+import { afterEach, beforeEach, describe, expect, it } from "vitest";
+
+import { albumPage, startMusicSite } from "@mixver/testkit/musicSite";
+
+import { createProfilePages } from "..";
+import { isPublicAddress } from "../addressGuard";
+import { redirectTo, useSite } from "./site";
+
+describe("the address classifier", () => {
+  it.each([
+    "0.0.0.0",
+    "10.1.2.3",
+    "100.64.0.1",
+    "127.8.8.8",
+    "169.254.1.1",
+    "172.16.0.1",
+    "172.31.255.255",
+    "192.168.1.1",
+    "198.18.0.1",
+    "224.0.0.1",
+    "255.255.255.255",
+    "::",
+    "::1",
+    "::7f00:1",
+    "::ffff:127.0.0.1",
+    "::ffff:a00:1",
+    "64:ff9b::a00:1",
+    "2002:a00:1::",
+    "fd00::1",
+    "fe80::1",
+  ])("finds %s not public", (address) => {
+    expect(isPublicAddress(address)).toBe(false);
+  });
+
+  it.each(["172.15.255.255", "172.32.0.0", "::ffff:11.0.0.1", "2600::1"])(
+    "finds %s public",
+    (address) => {
+      expect(isPublicAddress(address)).toBe(true);
+    },
+  );
+});
+
+describe("the guard", () => {
+  const fixture = useSite();
+  let inner;
+  let port;
+  beforeEach(async () => {
+    inner = await startMusicSite();
+    inner.pages["/"] = albumPage("Inside");
+    port = new URL(inner.url).port;
+  });
+  afterEach(() => inner.close());
+
+  it.each(["127.0.0.1", "localhost", "2130706433", "[::ffff:127.0.0.1]"])(
+    "refuses loopback as %s, directly and after a redirect",
+    async (host) => {
+      const link = `http://${host}:${port}/`;
+      await expect(createProfilePages([]).readReleases(link)).rejects.toThrow(
+        "private address",
+      );
+      await expect(
+        fixture.read({ "/artist": redirectTo(link) }),
+      ).rejects.toThrow("private address");
+      expect(fixture.site.requests).toEqual(["/artist"]);
+      expect(inner.requests).toEqual([]);
+    },
+  );
+
+  it("reads a private host that is named, with or without its port", async () => {
+    for (const allowed of ["127.0.0.1", inner.host]) {
+      expect(
+        await createProfilePages([allowed]).readReleases(inner.url),
+      ).toMatchObject([{ title: "Inside" }]);
+    }
+  });
+
+  it("follows a redirect only to the web", async () => {
+    const location = `data:text/html,${encodeURIComponent(albumPage("Data"))}`;
+    await expect(
+      fixture.read({ "/artist": redirectTo(location) }),
+    ).rejects.toThrow("not lead to a web page");
+  });
+
+  it("does not follow a profile's links to another site", async () => {
+    const page = `<a href="/album/a">A</a><a href="${inner.url}/album/b">B</a>`;
+    fixture.site.pages["/"] = page;
+    const reader = createProfilePages(["127.0.0.1"]);
+    expect(await reader.readReleases(fixture.site.url)).toMatchObject([
+      { title: "A" },
+    ]);
+    expect(inner.requests).toEqual([]);
+  });
+});

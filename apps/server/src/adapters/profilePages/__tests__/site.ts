@@ -1,0 +1,31 @@
+import { afterEach, beforeEach } from "vitest";
+
+import { PROFILE_LIMITS } from "@mixver/contract/catalog";
+import { startMusicSite } from "@mixver/testkit/musicSite";
+
+import { createProfilePages } from "..";
+
+/** A new loopback site for each test, and a reader that may read only it. */
+export function useSite() {
+  const fixture = {
+    site: undefined,
+    read(pages, limits = {}, path = "/artist") {
+      fixture.site.pages = pages;
+      return createProfilePages([fixture.site.host], {
+        ...PROFILE_LIMITS,
+        ...limits,
+      }).readReleases(fixture.site.url + path);
+    },
+    async titles(...args) {
+      return (await fixture.read(...args)).map(({ title }) => title);
+    },
+  };
+  beforeEach(async () => {
+    fixture.site = await startMusicSite();
+  });
+  afterEach(() => fixture.site.close());
+  return fixture;
+}
+
+export const redirectTo = (location) => (_request, response) =>
+  response.writeHead(302, { location }).end();
