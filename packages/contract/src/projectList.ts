@@ -3,10 +3,11 @@ import { array } from "yup";
 import { idSchema } from "./common";
 
 export const MAX_LISTED_PROJECTS = 500;
+export const TOO_MANY_PROJECTS = `At most ${MAX_LISTED_PROJECTS} projects fit in one list`;
 
 const projectIds = array(idSchema.required()).max(
   MAX_LISTED_PROJECTS,
-  `At most ${MAX_LISTED_PROJECTS} projects fit in one list`,
+  TOO_MANY_PROJECTS,
 );
 
 /** The ordered projects of a collection or a release. */
