@@ -48,7 +48,7 @@ function dateInEitherOrder(year: number, a: number, b: number): Reading {
   if (!monthFirst.value) return dayFirst;
   if (!dayFirst.value || a === b) return monthFirst;
   return {
-    problem: `Is that ${formatCalendarDate(dayFirst.value)} or ${formatCalendarDate(monthFirst.value)}? Write the month's name`,
+    problem: `Is that ${spellCalendarDate(dayFirst.value)} or ${spellCalendarDate(monthFirst.value)}? Write the month's name`,
   };
 }
 
@@ -81,7 +81,7 @@ export function readCalendarDate(text: string): Reading {
 }
 
 /** "2027-04-01" is "1 April 2027" in every time zone. */
-export function formatCalendarDate(date: string): string {
+export function spellCalendarDate(date: string): string {
   const [year, month, day] = date.split("-").map(Number);
   return `${day} ${MONTHS[month! - 1]} ${year}`;
 }

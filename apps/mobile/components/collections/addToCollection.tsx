@@ -1,5 +1,80 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
 import type { Project } from "@mixver/contract/projects";
 
-export function AddToCollection(_props: { project: Project }): null {
-  return null;
+import { Button } from "@/components/ui/button";
+import { PagedList } from "@/components/ui/pagedList";
+import { Sheet } from "@/components/ui/sheet";
+import { Checkbox } from "@/components/ui/toggles";
+import { collectionEdits, useCollections } from "@/lib/api/collections";
+import { listing } from "@/lib/projectListEdits";
+import { CollectionSheet } from "./collectionSheet";
+import { TYPE_NAMES } from "./collectionTypes";
+
+export function AddToCollection({
+  project,
+}: {
+  project: Project;
+}): ReactElement {
+  const query = useCollections();
+  const [isOpen, setOpen] = useState(false);
+  const [isCreating, setCreating] = useState(false);
+  return (
+    <>
+      <Button
+        label="Add to collection"
+        icon="layers"
+        variant="outline"
+        size="small"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={isOpen}
+        tall
+        title="Add to collection"
+        onClose={() => setOpen(false)}
+      >
+        <PagedList
+          query={query}
+          header={
+            <Button
+              label="New collection"
+              icon="plus"
+              variant="outline"
+              className="my-2"
+              onPress={() => setCreating(true)}
+            />
+          }
+          renderItem={(collection) => (
+            <View className="py-1">
+              <Checkbox
+                label={collection.title}
+                hint={TYPE_NAMES[collection.type]}
+                checked={collection.projectIds.includes(project.id)}
+                onChange={(isListed) =>
+                  collectionEdits.edit(
+                    collection,
+                    listing(collection.projectIds, project.id, isListed),
+                  )
+                }
+              />
+            </View>
+          )}
+          empty={{
+            icon: "layers",
+            title: "No collections yet",
+            message: `Start an album, EP or playlist with “${project.title}”.`,
+          }}
+        />
+        <Button label="Done" className="m-4" onPress={() => setOpen(false)} />
+        {isCreating && (
+          <CollectionSheet
+            projectIds={[project.id]}
+            onClose={() => setCreating(false)}
+          />
+        )}
+      </Sheet>
+    </>
+  );
 }

@@ -3,8 +3,8 @@ import { afterEach, describe, expect, it, vi } from "vitest";
 
 import {
   calendarDateField,
-  formatCalendarDate,
   readCalendarDate,
+  spellCalendarDate,
 } from "../calendarDate";
 import { TYPED_FIELD_LENGTH } from "../typedField";
 
@@ -77,11 +77,11 @@ describe("a typed date", () => {
     "reads back what it shows in %s",
     (zone) => {
       vi.stubEnv("TZ", zone);
-      expect(formatCalendarDate("2027-04-01")).toBe("1 April 2027");
+      expect(spellCalendarDate("2027-04-01")).toBe("1 April 2027");
       fc.assert(
         fc.property(anyDay, (day) => {
           expect(readCalendarDate(day).value).toBe(day);
-          expect(readCalendarDate(formatCalendarDate(day)).value).toBe(day);
+          expect(readCalendarDate(spellCalendarDate(day)).value).toBe(day);
         }),
         { seed: 1 },
       );

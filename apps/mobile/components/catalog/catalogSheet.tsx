@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from "react";
+
+import {
+  newCatalogItemSchema,
+  type CatalogItem,
+} from "@mixver/contract/catalog";
+import { formatIsrc } from "@mixver/contract/productCodes";
+
+import { Button } from "@/components/ui/button";
+import { Field, FormError } from "@/components/ui/field";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useForm } from "@/hooks/useForm";
+import { catalogEdits } from "@/lib/api/catalog";
+import { confirmDelete } from "@/lib/confirmDelete";
+import { changedFields } from "@/lib/outbox/defineEdit";
+import { toast } from "@/stores/prompts";
+import { DateField, UpcField } from "./catalogFields";
+
+type Details = Pick<CatalogItem, "title" | "isrc" | "upc" | "releaseDate">;
+
+const BLANK: Details = { title: "", isrc: null, upc: null, releaseDate: null };
+
+/** Edits `item`, or without one adds a new one, starting from `offer`. */
+export function CatalogSheet({
+  item,
+  offer,
+  onClose,
+}: {
+  item?: CatalogItem;
+  offer?: Partial<Details>;
+  onClose: () => void;
+}): ReactElement {
+  const [start] = useState<Details>(item ?? { ...BLANK, ...offer });
+  const form = useForm({
+    schema: newCatalogItemSchema,
+    initialValues: {
+      title: start.title,
+      isrc: formatIsrc(start.isrc ?? ""),
+      upc: start.upc ?? "",
+      releaseDate: start.releaseDate ?? "",
+    },
+    async onSubmit(fields) {
+      if (item) await catalogEdits.edit(item, changedFields(start, fields));
+      else {
+        await catalogEdits.create({
+          ...BLANK,
+          ...fields,
+          source: "manual",
+          externalId: null,
+        });
+      }
+      onClose();
+      if (offer) toast("Added to your catalog");
+    },
+  });
+  const remove = async (doomed: CatalogItem): Promise<void> => {
+    const consequence =
+      doomed.source === "sync"
+        ? "The next sync adds it again, without the codes that you entered."
+        : "Its codes and date are deleted with it.";
+    if (!(await confirmDelete(doomed.title, consequence))) return;
+    await catalogEdits.remove(doomed);
+    onClose();
+  };
+
+  return (
+    <Sheet
+      visible
+      title={
+        item
+          ? "Edit catalog item"
+          : offer
+            ? "Add it to your catalog?"
+            : "New catalog item"
+      }
+      unsaved={form.dirty}
+      onClose={onClose}
+    >
+      {item?.source === "sync" && (
+        <Text variant="small" tone="muted">
+          Sync updates the title and date, and keeps the codes that you enter.
+        </Text>
+      )}
+      <Field form={form} name="title" label="Title" autoCapitalize="words" />
+      <Field
+        form={form}
+        name="isrc"
+        label="ISRC"
+        placeholder="CC-XXX-YY-NNNNN"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <UpcField form={form} />
+      <DateField form={form} name="releaseDate" label="Release date" />
+      <FormError form={form} />
+      <Button
+        label={offer ? "Add to catalog" : "Save"}
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      {offer && !form.dirty && (
+        <Button label="Not now" variant="ghost" onPress={onClose} />
+      )}
+      {item && (
+        <Button
+          label="Delete item"
+          variant="dangerOutline"
+          onPress={() => remove(item)}
+        />
+      )}
+    </Sheet>
+  );
+}

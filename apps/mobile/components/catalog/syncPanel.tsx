@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { router } from "expo-router";
+
+import type { CatalogItem, SyncResult } from "@mixver/contract/catalog";
+
+import { Button } from "@/components/ui/button";
+import { Notice, OfflineNotice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { ApiError } from "@/lib/api/apiError";
+import { useCatalogSync } from "@/lib/api/catalog";
+import { useOnline } from "@/lib/api/connection";
+import { countOf } from "@/lib/format";
+
+const TITLES_NAMED = 5;
+const OPEN_SETTINGS = {
+  label: "Settings",
+  onPress: () => router.navigate("/settings"),
+};
+
+function nameChanges(verb: string, items: CatalogItem[]): string[] {
+  if (items.length === 0) return [];
+  const titles = items.slice(0, TITLES_NAMED).map(({ title }) => `“${title}”`);
+  const others = items.length - titles.length;
+  return [
+    `${verb} ${items.length}: ${titles.join(", ")}${others ? ` and ${others} more` : ""}`,
+  ];
+}
+
+function describe({ added, updated, unchanged }: SyncResult): string {
+  const changes = [
+    ...nameChanges("Added", added),
+    ...nameChanges("Updated", updated),
+  ];
+  return (
+    changes.join("\n") ||
+    `Up to date: ${countOf(unchanged, "release")} found, nothing new.`
+  );
+}
+
+function SyncFailure({ error }: { error: Error }): ReactElement {
+  const details = error instanceof ApiError ? error : undefined;
+  const cause = details?.fields.streamingProfileId;
+  return (
+    <View className="gap-2">
+      <Notice
+        tone="error"
+        message={error.message}
+        action={
+          cause || details?.code === "no_profile" ? OPEN_SETTINGS : undefined
+        }
+      />
+      {cause && (
+        <Text variant="small" tone="muted">
+          {cause} Your catalog is unchanged.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function SyncPanel(): ReactElement {
+  const sync = useCatalogSync();
+  const online = useOnline();
+  return (
+    <View className="gap-3 pb-3">
+      <Button
+        label="Sync from profile"
+        icon="refresh-cw"
+        variant="outline"
+        busy={sync.isPending}
+        disabled={!online}
+        onPress={() => sync.mutate()}
+      />
+      <OfflineNotice message="Syncing needs a connection." />
+      {sync.data && (
+        <Notice icon="check-circle" message={describe(sync.data)} />
+      )}
+      {sync.error && <SyncFailure error={sync.error} />}
+    </View>
+  );
+}

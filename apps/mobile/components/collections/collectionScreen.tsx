@@ -1,0 +1,145 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import type { Collection } from "@mixver/contract/collections";
+
+import { ListedProjects } from "@/components/projectLists/listedProjects";
+import { ListEntry } from "@/components/projectLists/listEntry";
+import { ActionMenu } from "@/components/ui/actionMenu";
+import { Artwork } from "@/components/ui/artwork";
+import { Button, IconButton } from "@/components/ui/button";
+import { goBack, Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { usePlayback } from "@/hooks/usePlayback";
+import { coverOf, useProjectLookup } from "@/hooks/useProjectLookup";
+import { collectionEdits, useCollections } from "@/lib/api/collections";
+import { confirmDelete } from "@/lib/confirmDelete";
+import { countOf, dotted } from "@/lib/format";
+import { pausePlayback, playVersionIds } from "@/lib/player/commands";
+import { CollectionSheet } from "./collectionSheet";
+import { TYPE_NAMES } from "./collectionTypes";
+
+function PlayFromHere({
+  title,
+  versionId,
+  versionIds,
+}: {
+  title: string;
+  versionId: string;
+  versionIds: string[];
+}): ReactElement {
+  const isSounding = ["playing", "buffering"].includes(usePlayback(versionId));
+  return isSounding ? (
+    <IconButton
+      label={`Pause ${title}`}
+      icon="pause"
+      color="primary"
+      onPress={pausePlayback}
+    />
+  ) : (
+    <IconButton
+      label={`Play from ${title}`}
+      icon="play"
+      onPress={() =>
+        playVersionIds(versionIds, {
+          startIndex: versionIds.indexOf(versionId),
+        })
+      }
+    />
+  );
+}
+
+async function remove(collection: Collection): Promise<void> {
+  const consequence = "Its projects and their versions are kept.";
+  if (!(await confirmDelete(collection.title, consequence))) return;
+  await collectionEdits.remove(collection);
+  goBack("/projects");
+}
+
+function CollectionDetail({
+  collection,
+}: {
+  collection: Collection;
+}): ReactElement {
+  const { title, type, projectIds } = collection;
+  const projects = useProjectLookup()(projectIds);
+  const versionIds = projects.flatMap(
+    ({ currentVersionId }) => currentVersionId ?? [],
+  );
+  const [isRenaming, setRenaming] = useState(false);
+  return (
+    <Screen
+      title={TYPE_NAMES[type]}
+      backTo="/projects"
+      actions={
+        <ActionMenu
+          label="Collection actions"
+          title={title}
+          actions={[
+            {
+              label: "Rename",
+              icon: "edit-2",
+              onPress: () => setRenaming(true),
+            },
+            {
+              label: "Delete collection",
+              icon: "trash-2",
+              destructive: true,
+              onPress: () => remove(collection),
+            },
+          ]}
+        />
+      }
+    >
+      <View className="flex-row items-center gap-4">
+        <Artwork url={coverOf(projects)?.artworkUrl} seed={title} size={112} />
+        <View className="flex-1 gap-1">
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          <Text tone="muted">
+            {dotted(
+              countOf(projectIds.length, "track"),
+              projects.length > versionIds.length &&
+                `${projects.length - versionIds.length} with no version yet`,
+            )}
+          </Text>
+        </View>
+      </View>
+      <Button
+        label="Play in order"
+        icon="play"
+        disabled={versionIds.length === 0}
+        onPress={() => playVersionIds(versionIds)}
+      />
+      <ListedProjects
+        title="Tracks"
+        projectIds={projectIds}
+        onEdit={(edit) => collectionEdits.edit(collection, edit)}
+        renderAction={({ title, currentVersionId }) =>
+          currentVersionId ? (
+            <PlayFromHere
+              title={title}
+              versionId={currentVersionId}
+              versionIds={versionIds}
+            />
+          ) : null
+        }
+      />
+      {isRenaming && (
+        <CollectionSheet
+          collection={collection}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function CollectionScreen(): ReactElement {
+  return (
+    <ListEntry query={useCollections()} noun="Collection" backTo="/projects">
+      {(collection) => <CollectionDetail collection={collection} />}
+    </ListEntry>
+  );
+}

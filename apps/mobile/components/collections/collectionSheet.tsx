@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from "react";
+
+import {
+  COLLECTION_TYPES,
+  newCollectionSchema,
+  type Collection,
+} from "@mixver/contract/collections";
+
+import { Button } from "@/components/ui/button";
+import { Field, FormError } from "@/components/ui/field";
+import { Segments } from "@/components/ui/segments";
+import { Sheet } from "@/components/ui/sheet";
+import { useForm } from "@/hooks/useForm";
+import { collectionEdits } from "@/lib/api/collections";
+import { changedFields } from "@/lib/outbox/defineEdit";
+import { TYPE_NAMES } from "./collectionTypes";
+
+const schema = newCollectionSchema.pick(["title", "type"]);
+const TYPE_OPTIONS = COLLECTION_TYPES.map((value) => ({
+  value,
+  label: TYPE_NAMES[value],
+}));
+
+/** Renames `collection`, or without one makes a new one of `projectIds`. */
+export function CollectionSheet({
+  collection,
+  projectIds = [],
+  onCreated,
+  onClose,
+}: {
+  collection?: Collection;
+  projectIds?: string[];
+  onCreated?: (id: string) => void;
+  onClose: () => void;
+}): ReactElement {
+  const [initialValues] = useState({
+    title: collection?.title ?? "",
+    type: collection?.type ?? "album",
+  });
+  const form = useForm({
+    schema,
+    initialValues,
+    async onSubmit(fields) {
+      if (collection) {
+        await collectionEdits.edit(
+          collection,
+          changedFields(initialValues, fields),
+        );
+      } else {
+        const id = await collectionEdits.create({ ...fields, projectIds });
+        onCreated?.(id);
+      }
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      visible
+      title={collection ? "Rename collection" : "New collection"}
+      unsaved={form.values.title !== initialValues.title}
+      onClose={onClose}
+    >
+      <Field form={form} name="title" label="Title" autoCapitalize="words" />
+      <Segments
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={form.values.type}
+        onChange={(type) => form.setFieldValue("type", type)}
+      />
+      <FormError form={form} />
+      <Button
+        label={collection ? "Save" : "Create"}
+        busy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,141 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { router } from "expo-router";
+
+import type { ProjectListEdit } from "@mixver/contract/projectList";
+import type { Project } from "@mixver/contract/projects";
+
+import { Button, IconButton } from "@/components/ui/button";
+import { StageBadge } from "@/components/ui/pill";
+import { Section } from "@/components/ui/section";
+import { QueryState } from "@/components/ui/states";
+import { TrackRow } from "@/components/ui/trackRow";
+import { useProjectLookup } from "@/hooks/useProjectLookup";
+import { useAllProjects } from "@/lib/api/wholeList";
+import { dotted } from "@/lib/format";
+import { listing, swapping } from "@/lib/projectListEdits";
+import { ProjectPicker } from "./projectPicker";
+
+interface ListProps {
+  projectIds: string[];
+  onEdit: (edit: ProjectListEdit) => unknown;
+}
+
+function ArrangeButtons({
+  project: { id, title },
+  above,
+  below,
+  projectIds,
+  onEdit,
+}: ListProps & {
+  project: Project;
+  above?: Project;
+  below?: Project;
+}): ReactElement {
+  const moveButton = (way: "up" | "down", past?: Project): ReactElement => (
+    <IconButton
+      label={`Move ${title} ${way}`}
+      icon={`arrow-${way}`}
+      disabled={!past}
+      onPress={() => past && onEdit(swapping(projectIds, id, past.id))}
+    />
+  );
+  return (
+    <View className="flex-row">
+      {moveButton("up", above)}
+      {moveButton("down", below)}
+      <IconButton
+        label={`Remove ${title}`}
+        icon="minus-circle"
+        color="danger"
+        onPress={() => onEdit(listing(projectIds, id, false))}
+      />
+    </View>
+  );
+}
+
+/** The projects of a collection or release, to open, add, order and remove. */
+export function ListedProjects({
+  title,
+  renderAction,
+  ...list
+}: ListProps & {
+  title: string;
+  /** A button at the end of a project's row. */
+  renderAction?: (project: Project) => ReactElement | null;
+}): ReactElement {
+  const query = useAllProjects();
+  const projects = useProjectLookup()(list.projectIds);
+  const [isArranging, setArranging] = useState(false);
+  const [isPicking, setPicking] = useState(false);
+
+  const rows = projects.map((project, at) => {
+    const current = project.currentVersion;
+    return (
+      <View key={project.id} role="listitem">
+        <TrackRow
+          compact
+          title={project.title}
+          subtitle={
+            current
+              ? dotted(`v${current.number}`, current.label)
+              : "No version yet"
+          }
+          artworkUrl={project.thumbnailUrl}
+          badge={
+            current && !isArranging && <StageBadge stage={current.stage} />
+          }
+          onPress={() => router.push(`/project/${project.id}`)}
+          trailing={
+            isArranging ? (
+              <ArrangeButtons
+                project={project}
+                above={projects[at - 1]}
+                below={projects[at + 1]}
+                {...list}
+              />
+            ) : (
+              renderAction?.(project)
+            )
+          }
+        />
+      </View>
+    );
+  });
+
+  return (
+    <Section
+      title={title}
+      action={
+        rows.length > 0 && (
+          <Button
+            label={isArranging ? "Done" : "Arrange"}
+            variant="link"
+            size="small"
+            className="-mr-3"
+            onPress={() => setArranging(!isArranging)}
+          />
+        )
+      }
+    >
+      <QueryState query={query}>
+        {() =>
+          rows.length > 0 && (
+            <View role="list" aria-label={title}>
+              {rows}
+            </View>
+          )
+        }
+      </QueryState>
+      <Button
+        label="Add projects"
+        icon="plus"
+        variant="outline"
+        onPress={() => setPicking(true)}
+      />
+      {isPicking && (
+        <ProjectPicker {...list} onClose={() => setPicking(false)} />
+      )}
+    </Section>
+  );
+}
