@@ -5,6 +5,7 @@ import type { Decoder } from "./adapters/decoder/decoder";
 import type { Log } from "./adapters/log";
 import type { Mail } from "./adapters/mail";
 import type { MediaStore } from "./adapters/mediaStore";
+import type { ProfilePages } from "./adapters/profilePages";
 import type { Events } from "./events";
 import type { Db } from "./repos/schema";
 import type { Settings } from "./settings";
@@ -15,6 +16,7 @@ export interface Adapters {
   log: Log;
   mail: Mail;
   media: MediaStore;
+  profilePages: ProfilePages;
 }
 
 /** All that a service may reach outside itself. */

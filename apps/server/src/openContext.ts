@@ -15,6 +15,7 @@ import {
 import { createLog } from "./adapters/log";
 import { createMail } from "./adapters/mail";
 import type { MediaStore } from "./adapters/mediaStore";
+import { createProfilePages } from "./adapters/profilePages";
 import type { Adapters, Context } from "./context";
 import { errorMessage, SetupError } from "./errors";
 import { createEvents } from "./events";
@@ -96,6 +97,7 @@ export async function openContext(
       clock: createClock(),
       decoder: adapters.decoder ?? (await createDecoder()),
       mail: createMail(settings, log),
+      profilePages: createProfilePages(settings.profileAllowHosts),
       signingKey: await settleServerValue(
         db,
         "signing_key",

@@ -45,7 +45,7 @@ export function defineListEdits<Item extends Titled, Patch extends object>({
   const invalidates = (): QueryKey[] => [listKey];
   const typedText = (fields: Item | Patch): string =>
     typedFields
-      .map((name) => fields[name])
+      .map((name): unknown => fields[name])
       .filter(Boolean)
       .join("\n");
 

@@ -29,7 +29,7 @@ async function readProfile(
   ctx: Context,
   ownerId: string,
 ): Promise<FoundRelease[]> {
-  const user = found(await findUser(ctx.db, ownerId), "Account");
+  const user = found(await findUser(ctx.db, { id: ownerId }), "Account");
   if (!user.streamingProfileId) {
     throw new AppError(
       "invalid",

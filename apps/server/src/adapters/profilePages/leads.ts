@@ -73,7 +73,8 @@ export function findLeads(profile: Page): Lead[] {
   for (const lead of likely.length > 0
     ? likely
     : linkedLeads(profile, links, false)) {
-    if (!leads.get(lead.id)?.listing) leads.set(lead.id, lead);
+    const first = leads.get(lead.id) ?? lead;
+    leads.set(lead.id, { ...first, listing: first.listing ?? lead.listing });
   }
   return [...leads.values()];
 }

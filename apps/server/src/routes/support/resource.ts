@@ -1,5 +1,5 @@
 import type { FastifyInstance } from "fastify";
-import type { Schema } from "yup";
+import type { AnyObjectSchema, InferType } from "yup";
 
 import { pageQuerySchema, type Page } from "@mixver/contract/common";
 
@@ -13,19 +13,27 @@ type Service<Arguments extends unknown[], Result> = (
   ...rest: Arguments
 ) => Promise<Result>;
 
-interface Resource<Item, New, Patch> {
-  newSchema: Schema<New>;
-  patchSchema: Schema<Patch>;
+interface Resource<
+  Item,
+  New extends AnyObjectSchema,
+  Patch extends AnyObjectSchema,
+> {
+  newSchema: New;
+  patchSchema: Patch;
   list: Service<[page: { cursor?: string; limit: number }], Page<Item>>;
   get: Service<[id: string], Item>;
   /** Runs in the account's transaction, and gives the new record's id. */
-  create: Service<[fields: New], string>;
-  edit: Service<[id: string, patch: Patch], void>;
+  create: Service<[fields: InferType<New>], string>;
+  edit: Service<[id: string, patch: InferType<Patch>], void>;
   remove: Service<[id: string], void>;
 }
 
 /** List, get, create, patch and delete for records that only their owner sees. */
-export function addResourceRoutes<Item, New, Patch>(
+export function addResourceRoutes<
+  Item,
+  New extends AnyObjectSchema,
+  Patch extends AnyObjectSchema,
+>(
   app: FastifyInstance,
   ctx: Context,
   path: string,
