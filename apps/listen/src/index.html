@@ -19,7 +19,7 @@
         <noscript>This page needs JavaScript to play the mix.</noscript>
       </div>
     </main>
-    <footer>Music Mix Version <span>Manager</span></footer>
+    <footer>Shared with Mix <span>Versions</span></footer>
 
     <template id="inactive-view">
       <div class="message" role="alert">

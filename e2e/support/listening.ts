@@ -1,0 +1,37 @@
+import type { Page } from "@playwright/test";
+
+import { synthesizeWav } from "@mixver/testkit/wav";
+
+export const SONG_SEC = 100;
+
+/** Long enough for a comment at 1:23, and still small. */
+export const song = synthesizeWav({
+  seconds: SONG_SEC,
+  sampleRate: 8000,
+  channels: 1,
+});
+
+/** The parts of the listening page, by the names that a listener sees. */
+export function listeningPage(page: Page) {
+  const button = (name: string) =>
+    page.getByRole("button", { name, exact: true });
+  const waveform = page.getByRole("slider", { name: "Waveform" });
+  return {
+    button,
+    waveform,
+    name: page.getByLabel("Your name"),
+    text: page.getByLabel("Your comment"),
+    comments: page.getByRole("listitem"),
+    audio: () =>
+      page.locator("audio").evaluate((audio: HTMLAudioElement) => ({
+        paused: audio.paused,
+        position: audio.currentTime,
+        src: audio.currentSrc,
+      })),
+    /** Where on the waveform a second of `song` is drawn. */
+    async spotAt(second: number) {
+      const { width } = (await waveform.boundingBox())!;
+      return { position: { x: ((second + 0.5) / SONG_SEC) * width, y: 40 } };
+    },
+  };
+}
