@@ -22,8 +22,6 @@ function initialState() {
 
 /** What the fakes of expo-audio share: the network, the lock screen, the bridge. */
 export const phone = {
-  ...initialState(),
-
   reset() {
     Object.assign(phone, initialState());
   },
@@ -55,6 +53,8 @@ export const phone = {
     while (phone.events.length > 0) phone.events.shift()();
   },
 };
+
+phone.reset();
 
 /** Events cross the bridge later, with what was true when they were sent. */
 export class SharedObject {
