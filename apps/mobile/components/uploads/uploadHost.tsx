@@ -1,3 +1,19 @@
+import { useEffect } from "react";
+
+import { listenForDrops } from "@/lib/device/fileDrop";
+import { resumeUploads } from "@/lib/upload/commands";
+import { finishAllDrafts } from "@/lib/versions/drafts";
+import { toast, toastError } from "@/stores/prompts";
+
+/** Sends the uploads and typed text that an earlier run left behind. */
 export function UploadHost(): null {
+  useEffect(() => {
+    resumeUploads();
+    finishAllDrafts().catch(toastError);
+    // A stray drop would otherwise open the file in place of the app.
+    return listenForDrops?.({
+      onDrop: () => toast("Open a project, then drop your bounces on it."),
+    });
+  }, []);
   return null;
 }

@@ -6,9 +6,11 @@ import {
 } from "@tanstack/react-query";
 
 import type {
+  Gap,
   HomeSummary,
   ProjectExport,
   Version,
+  VersionPage,
   Waveform,
 } from "@mixver/contract/versions";
 
@@ -61,9 +63,17 @@ export function listedVersions(prefix: readonly string[]): Version[] {
     .flatMap(([, pages]) => itemsOf(pages));
 }
 
+export function gapsOf(list: Pages<Version> | undefined): Gap[] {
+  return list?.pages.flatMap((page) => (page as VersionPage).gaps) ?? [];
+}
+
 /** Opens at once, offline too, with what a list already knows. */
-export function useVersion(id: string): UseQueryResult<Version> {
+export function useVersion(
+  id: string,
+  options: { enabled?: boolean; refetchInterval?: number } = {},
+): UseQueryResult<Version> {
   return useQuery({
+    ...options,
     queryKey: versionKeys.detail(id),
     queryFn: ({ signal }) => fetchVersion(id, signal),
     initialData: () =>

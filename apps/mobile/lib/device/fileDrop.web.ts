@@ -2,7 +2,11 @@ import type { DropListener } from "./fileDrop";
 import { toPickedAudio } from "./heldAudio.web";
 
 /** Takes the files dropped anywhere on the page, until it is told to stop. */
-export function listenForDrops({ onHover, onDrop }: DropListener): () => void {
+export function listenForDrops({
+  onHover,
+  onDrop,
+  exclusive,
+}: DropListener): () => void {
   const listening = new AbortController();
   const on = (
     name: "dragenter" | "dragover" | "dragleave" | "drop",
@@ -14,16 +18,17 @@ export function listenForDrops({ onHover, onDrop }: DropListener): () => void {
         if (!event.dataTransfer?.types.includes("Files")) return;
         // Otherwise the browser leaves the app to open the file.
         event.preventDefault();
+        if (exclusive) event.stopImmediatePropagation();
         handle(event.dataTransfer);
       },
-      { signal: listening.signal },
+      { signal: listening.signal, capture: exclusive },
     );
 
   // Every element that the pointer crosses is entered and left.
   let depth = 0;
   const setDepth = (next: number): void => {
     depth = Math.max(0, next);
-    onHover(depth > 0);
+    onHover?.(depth > 0);
   };
   on("dragenter", () => setDepth(depth + 1));
   on("dragleave", () => setDepth(depth - 1));

@@ -4,11 +4,21 @@ import { PICKER_TYPES, toPickedAudio } from "@/lib/device/heldAudio";
 import type { PickedAudio } from "./audioFile";
 
 /** Opens the system's file picker; gives no file if the user backs out. */
-export async function pickAudio(multiple: boolean): Promise<PickedAudio[]> {
+export async function pickAudio({ multiple = true } = {}): Promise<
+  PickedAudio[]
+> {
   const { assets } = await getDocumentAsync({
     type: PICKER_TYPES,
     multiple,
     base64: false,
   });
   return (assets ?? []).map(toPickedAudio);
+}
+
+/** Asks for one file, and does nothing if the user backs out. */
+export async function withPickedAudio(
+  take: (file: PickedAudio) => Promise<void>,
+): Promise<void> {
+  const [file] = await pickAudio({ multiple: false });
+  if (file) await take(file);
 }

@@ -3,9 +3,9 @@ import { bytesToHex } from "@noble/hashes/utils.js";
 import type { UploadParts } from "@mixver/contract/versions";
 
 import { toApiError } from "@/lib/api/apiError";
+import { createTurns } from "@/lib/turns";
 import type { Upload } from "@/stores/uploads";
 import type { ByteRange, HeldAudio } from "./audioFile";
-import { createTurns } from "./pacing";
 import { DIFFERENT_FILE, NEEDS_FILE, UploadStopped } from "./uploadProblem";
 
 export const PARALLEL_PARTS = 3;

@@ -1,7 +1,9 @@
 import { hasStatus } from "@/lib/api/apiError";
 import { refresh } from "@/lib/api/queryClient";
-import { VERSION_VIEWS } from "@/lib/api/versionCache";
+import { showChange, VERSION_VIEWS } from "@/lib/api/versionCache";
 import { releaseAudio } from "@/lib/device/heldAudio";
+import { cacheEditor } from "@/lib/outbox/cacheEditor";
+import { createTurns } from "@/lib/turns";
 import { toast } from "@/stores/prompts";
 import {
   removeUpload,
@@ -9,7 +11,7 @@ import {
   saveUpload,
   type Upload,
 } from "@/stores/uploads";
-import { createTurns, pause } from "./pacing";
+import { pause } from "./pause";
 import { isWorthWaitingOut, problemOf } from "./uploadProblem";
 import { open, settle, transfer } from "./uploadSteps";
 
@@ -56,9 +58,10 @@ async function run(queued: Upload, signal: AbortSignal): Promise<void> {
       void refresh(...VERSION_VIEWS);
     }
     await inSendingTurn(() => attempt(() => transfer(upload, signal)));
-    const { number } = await attempt(() => settle(upload, signal));
-    if (upload.isRepair) toast(`v${number} is repaired.`);
+    const version = await attempt(() => settle(upload, signal));
+    if (upload.isRepair) toast(`v${version.number} is repaired.`);
     // The list must know that it is ready before its progress row goes.
+    showChange(cacheEditor(), version, version);
     await refresh(...VERSION_VIEWS);
     if (!signal.aborted) dropUpload(id);
   } catch (error) {

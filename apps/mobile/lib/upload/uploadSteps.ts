@@ -6,7 +6,7 @@ import { fetchVersion } from "@/lib/api/versions";
 import { heldAudio } from "@/lib/device/heldAudio";
 import { flushEdits } from "@/lib/outbox/accountOutbox";
 import { reportProgress, type Opening, type Upload } from "@/stores/uploads";
-import { pause } from "./pacing";
+import { pause } from "./pause";
 import { rangeOf, sendParts } from "./sendParts";
 import { createSpeedMeter } from "./speedMeter";
 import {

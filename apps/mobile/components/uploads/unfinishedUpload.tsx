@@ -1,0 +1,58 @@
+import { useEffect, type ReactElement } from "react";
+
+import type { Version } from "@mixver/contract/versions";
+
+import { refresh } from "@/lib/api/queryClient";
+import { VERSION_VIEWS } from "@/lib/api/versionCache";
+import { useVersion } from "@/lib/api/versions";
+import { uploadOf } from "@/lib/upload/commands";
+import { dropUpload } from "@/lib/upload/uploadRunner";
+import { findUpload, useUploads, type Problem } from "@/stores/uploads";
+import { UploadControls } from "./uploadControls";
+
+const WATCH_INTERVAL_MS = 3000;
+
+function problemSeenFromAfar({
+  uploadStatus,
+  failureReason,
+}: Version): Problem {
+  return uploadStatus === "failed"
+    ? { kind: "failed", message: failureReason ?? "The upload failed." }
+    : {
+        kind: "needsFile",
+        message:
+          "This upload is not running on this device. If it has stopped, choose its file to go on here.",
+      };
+}
+
+/** The state of a version that is not ready, whichever device began it. */
+export function UnfinishedUpload({
+  version,
+}: {
+  version: Version;
+}): ReactElement {
+  const { id, uploadStatus } = version;
+  const own = useUploads((state) => findUpload(id, state));
+  const mayRunElsewhere =
+    uploadStatus === "uploading" && (!own || own.problem !== null);
+  const { data: latest } = useVersion(id, {
+    enabled: mayRunElsewhere,
+    refetchInterval: WATCH_INTERVAL_MS,
+  });
+  const endedElsewhere =
+    mayRunElsewhere && latest && latest.uploadStatus !== uploadStatus
+      ? latest.uploadStatus
+      : null;
+  useEffect(() => {
+    if (endedElsewhere === "ready") dropUpload(id);
+    if (endedElsewhere) void refresh(...VERSION_VIEWS);
+  }, [endedElsewhere, id]);
+
+  return (
+    <UploadControls
+      upload={
+        own ?? { ...uploadOf(version), problem: problemSeenFromAfar(version) }
+      }
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button, IconButton } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { useOnline } from "@/lib/api/connection";
+import {
+  continueWithFile,
+  discardUpload,
+  restartUpload,
+  restartWithFile,
+  retryUpload,
+} from "@/lib/upload/commands";
+import { withPickedAudio } from "@/lib/upload/pickAudio";
+import { confirm } from "@/stores/prompts";
+import type { Problem, Upload } from "@/stores/uploads";
+import { UploadProgress } from "./uploadProgress";
+
+type Remedy = [label: string, apply: (upload: Upload) => unknown];
+
+const chooseToContinue = (upload: Upload): Promise<void> =>
+  withPickedAudio((file) => continueWithFile(upload, file));
+const chooseToRestart = (upload: Upload): Promise<void> =>
+  withPickedAudio((file) => restartWithFile(upload, file));
+
+const REMEDIES: Record<Problem["kind"], Remedy[]> = {
+  needsFile: [["Choose file", chooseToContinue]],
+  differentFile: [
+    ["Choose the first file", chooseToContinue],
+    ["Start over with this one", restartUpload],
+  ],
+  failed: [
+    ["Retry", retryUpload],
+    ["Replace file", chooseToRestart],
+  ],
+};
+
+async function askToDiscard(upload: Upload): Promise<void> {
+  const { number, isRepair, fileName } = upload;
+  const agreed =
+    number === null ||
+    isRepair ||
+    (await confirm({
+      title: `Discard v${number}?`,
+      message: `What has arrived of “${fileName}” is removed. The number is not used again.`,
+      confirmLabel: "Discard",
+      destructive: true,
+    }));
+  if (agreed) await discardUpload(upload);
+}
+
+/** An upload's progress, or why it stopped and what can be done about it. */
+export function UploadControls({ upload }: { upload: Upload }): ReactElement {
+  const online = useOnline();
+  const { problem } = upload;
+  if (!problem) {
+    return (
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1">
+          <UploadProgress upload={upload} />
+        </View>
+        <IconButton
+          label={`Cancel the upload of ${upload.fileName}`}
+          icon="x"
+          size={18}
+          color="muted-text"
+          onPress={() => askToDiscard(upload)}
+        />
+      </View>
+    );
+  }
+  return (
+    <View className="gap-2">
+      <Text
+        role="status"
+        variant="small"
+        tone={problem.kind === "needsFile" ? "plain" : "danger"}
+      >
+        {problem.message}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        {REMEDIES[problem.kind].map(([label, apply], index) => (
+          <Button
+            key={label}
+            label={label}
+            size="small"
+            variant={index === 0 ? "primary" : "outline"}
+            disabled={!online}
+            onPress={() => apply(upload)}
+          />
+        ))}
+        <Button
+          label="Discard"
+          size="small"
+          variant="dangerOutline"
+          onPress={() => askToDiscard(upload)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Notice, OfflineNotice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { useOnline } from "@/lib/api/connection";
+import { listenForDrops } from "@/lib/device/fileDrop";
+import type { PickedAudio } from "@/lib/upload/audioFile";
+import { OFFLINE_MESSAGE } from "@/lib/upload/commands";
+import { pickAudio } from "@/lib/upload/pickAudio";
+
+export function UploadPanel({
+  onFiles,
+  refusals,
+  onDismiss,
+}: {
+  onFiles: (files: PickedAudio[]) => Promise<void>;
+  /** Why files of the last batch were turned away. */
+  refusals: string[];
+  onDismiss: () => void;
+}): ReactElement {
+  const online = useOnline();
+  return (
+    <View className="gap-3">
+      <View className="gap-4 md:flex-row md:items-center md:rounded-card md:border md:border-dashed md:border-unplayed md:p-4">
+        <Button
+          label="Upload version"
+          icon="upload"
+          disabled={!online}
+          onPress={async () => onFiles(await pickAudio())}
+        />
+        <Text variant="small" tone="muted" className="hidden flex-1 md:flex">
+          {listenForDrops && "Or drop bounces anywhere on this page.\n"}
+          WAV, AIFF, MP3, M4A or FLAC, up to 300 MB each.
+        </Text>
+      </View>
+      <OfflineNotice message={OFFLINE_MESSAGE} />
+      {refusals.length > 0 && (
+        <Notice
+          tone="error"
+          message={refusals.join("\n")}
+          action={{ label: "Dismiss", onPress: onDismiss }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Covers the screen while files are dragged over it. */
+export function DropOverlay({
+  nextNumber,
+}: {
+  nextNumber: number;
+}): ReactElement {
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute inset-2 items-center justify-center gap-2 rounded-sheet border-2 border-dashed border-primary bg-page/90"
+    >
+      <Icon name="upload-cloud" size={40} color="primary" />
+      <Text variant="heading">Drop to add v{nextNumber}</Text>
+      <Text tone="muted">Several files are numbered in name order.</Text>
+    </View>
+  );
+}

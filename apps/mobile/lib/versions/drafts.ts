@@ -1,0 +1,103 @@
+import { ValidationError } from "yup";
+
+import {
+  defaultLabel,
+  versionPatchSchema,
+  type Version,
+  type VersionPatch,
+} from "@mixver/contract/versions";
+
+import { createAccountStore } from "@/lib/account/accountStore";
+import type { VersionRef } from "@/lib/api/versionCache";
+import { editVersion } from "@/lib/api/versionEdits";
+import { updateVersion } from "@/lib/player/commands";
+import { createTurns } from "@/lib/turns";
+
+export type TextField = "label" | "notes" | "changeLog";
+
+export interface Draft {
+  version: VersionRef;
+  field: TextField;
+  text: string;
+  /** The text that typing began from, or that was last handed to the outbox. */
+  base: string;
+}
+
+/** Typed text, saved at each key, so that no refetch or restart can take it. */
+export const useDrafts = createAccountStore<{
+  drafts: Partial<Record<string, Draft>>;
+}>({ name: "versionDrafts", version: 1 }, () => ({ drafts: {} }));
+
+export const draftKey = (versionId: string, field: TextField): string =>
+  `${versionId}/${field}`;
+
+const draftAt = (key: string): Draft | undefined =>
+  useDrafts.getState().drafts[key];
+
+function putDraft(key: string, draft: Draft | undefined): void {
+  useDrafts.setState(({ drafts: { [key]: _old, ...others } }) => ({
+    drafts: draft ? { ...others, [key]: draft } : others,
+  }));
+}
+
+export function typeDraft(
+  version: Version,
+  field: TextField,
+  text: string,
+): void {
+  const { id, projectId, number } = version;
+  const key = draftKey(id, field);
+  const base = draftAt(key)?.base ?? version[field];
+  putDraft(key, { version: { id, projectId, number }, field, text, base });
+}
+
+/** The patch that saves a draft, or why it cannot be saved as it stands. */
+export function patchOf({
+  field,
+  text,
+  base,
+}: Draft): VersionPatch | ValidationError {
+  const patches = {
+    label: { label: text },
+    notes: { notes: text, baseNotes: base },
+    changeLog: { changeLog: text, baseChangeLog: base },
+  };
+  try {
+    return versionPatchSchema.validateSync(patches[field]);
+  } catch (error) {
+    if (ValidationError.isError(error)) return error;
+    throw error;
+  }
+}
+
+// One at a time, or two saves of one draft would both start from the old base.
+const inTurn = createTurns();
+
+/** Queues what changed. The draft stays, so the field does not move under the caret. */
+export function saveDraft(key: string): Promise<void> {
+  return inTurn(async () => {
+    const draft = draftAt(key);
+    if (!draft || draft.text === draft.base) return;
+    const patch = patchOf(draft);
+    if (ValidationError.isError(patch)) return;
+    const { version } = draft;
+    await editVersion({ version, patch });
+    if (patch.label !== undefined) {
+      const label = patch.label || defaultLabel(version.number);
+      updateVersion(version.id, { label });
+    }
+    const latest = draftAt(key);
+    putDraft(key, latest && { ...latest, base: draft.text });
+  });
+}
+
+/** Saves, then lets the version's own text show again. Unfit text stays a draft. */
+export async function finishDraft(key: string): Promise<void> {
+  await saveDraft(key);
+  const draft = draftAt(key);
+  if (draft && draft.text === draft.base) putDraft(key, undefined);
+}
+
+export async function finishAllDrafts(): Promise<void> {
+  await Promise.all(Object.keys(useDrafts.getState().drafts).map(finishDraft));
+}
