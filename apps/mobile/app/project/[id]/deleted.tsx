@@ -1,0 +1,1 @@
+export { DeletedVersionsScreen as default } from "@/components/history/deletedVersionsScreen";

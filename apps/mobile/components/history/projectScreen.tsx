@@ -1,0 +1,129 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { router, useLocalSearchParams } from "expo-router";
+
+import type { Project } from "@mixver/contract/projects";
+
+import { ProjectPlayActions } from "@/components/player/projectPlayActions";
+import { ProjectHeader } from "@/components/projects/projectHeader";
+import { Button } from "@/components/ui/button";
+import { PagedList } from "@/components/ui/pagedList";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { QueryState } from "@/components/ui/states";
+import { DropOverlay, UploadPanel } from "@/components/uploads/uploadPanel";
+import { ExportButton } from "@/components/versions/exportButton";
+import { useFileDrop } from "@/hooks/useFileDrop";
+import { itemsOf } from "@/lib/api/paging";
+import { useProject } from "@/lib/api/projects";
+import { gapsOf, useProjectVersions } from "@/lib/api/versions";
+import type { PickedAudio } from "@/lib/upload/audioFile";
+import { uploadFiles } from "@/lib/upload/commands";
+import { historyOf } from "@/lib/versions/history";
+import { toastError } from "@/stores/prompts";
+import { useUploads } from "@/stores/uploads";
+import { HistoryRow } from "./historyRow";
+
+function History({
+  project,
+  query,
+}: {
+  project: Project;
+  query: ReturnType<typeof useProjectVersions>;
+}): ReactElement {
+  const [refusals, setRefusals] = useState<string[]>([]);
+  const upload = async (files: PickedAudio[]): Promise<void> =>
+    setRefusals(await uploadFiles(project, files));
+  const isDragging = useFileDrop((files) => upload(files).catch(toastError));
+
+  const uploads = useUploads((state) => state.uploads);
+  const versions = itemsOf(query.data);
+  const entries = historyOf(
+    versions,
+    gapsOf(query.data),
+    uploads.filter(({ projectId }) => projectId === project.id),
+  );
+  const canCompare =
+    versions.filter(({ uploadStatus }) => uploadStatus === "ready").length > 1;
+
+  const header = (
+    <View className="gap-5 pb-4 pt-2">
+      <ProjectHeader project={project} />
+      <ProjectPlayActions project={project} />
+      <Section
+        title="Versions"
+        action={
+          canCompare && (
+            <Button
+              label="Compare"
+              icon="repeat"
+              variant="outline"
+              size="small"
+              onPress={() => router.push(`/project/${project.id}/compare`)}
+            />
+          )
+        }
+      >
+        <UploadPanel
+          onFiles={upload}
+          refusals={refusals}
+          onDismiss={() => setRefusals([])}
+        />
+      </Section>
+    </View>
+  );
+  const footer = (
+    <View className="flex-row flex-wrap justify-center gap-2">
+      <Button
+        label="Deleted versions"
+        icon="archive"
+        variant="outline"
+        onPress={() => router.push(`/project/${project.id}/deleted`)}
+      />
+      <ExportButton project={project} />
+    </View>
+  );
+
+  return (
+    <>
+      <PagedList
+        query={query as never}
+        items={entries}
+        header={header}
+        footer={entries.length > 0 ? footer : undefined}
+        renderItem={(entry, index) => (
+          <HistoryRow
+            entry={entry}
+            project={project}
+            isLast={index === entries.length - 1}
+          />
+        )}
+        empty={{
+          icon: "layers",
+          title: "No versions yet",
+          message:
+            "Upload a bounce and it becomes v1. Each one after it gets the next number, and all of them are kept.",
+        }}
+      />
+      {isDragging && <DropOverlay nextNumber={project.nextVersionNumber} />}
+    </>
+  );
+}
+
+export function ProjectScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const project = useProject(id);
+  // Asked for here, so that the list does not wait for the project.
+  const versions = useProjectVersions(id);
+  return (
+    <Screen
+      title={project.data?.title ?? "Project"}
+      backTo="/projects"
+      scroll={false}
+    >
+      <QueryState query={project}>
+        {(data) => <History project={data} query={versions} />}
+      </QueryState>
+    </Screen>
+  );
+}

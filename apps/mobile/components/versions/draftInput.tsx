@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from "react";
+import { ValidationError } from "yup";
+
+import type { Version } from "@mixver/contract/versions";
+
+import { Input, type InputProps } from "@/components/ui/input";
+import { useOnline } from "@/lib/api/connection";
+import {
+  draftKey,
+  finishDraft,
+  patchOf,
+  saveDraft,
+  typeDraft,
+  useDrafts,
+  type TextField,
+} from "@/lib/versions/drafts";
+import { toastError } from "@/stores/prompts";
+
+const TYPING_PAUSE_MS = 800;
+
+/** One of a version's texts. It saves itself, so it has no Save button. */
+export function DraftInput({
+  version,
+  field,
+  ...props
+}: InputProps & { version: Version; field: TextField }): ReactElement {
+  const key = draftKey(version.id, field);
+  const draft = useDrafts(({ drafts }) => drafts[key]);
+  const online = useOnline();
+  const typed = draft?.text;
+
+  // Offline, saving at each pause would only fill the outbox with half sentences.
+  useEffect(() => {
+    if (typed === undefined || !online) return undefined;
+    const timer = setTimeout(
+      () => saveDraft(key).catch(toastError),
+      TYPING_PAUSE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [key, typed, online]);
+  useEffect(() => () => void finishDraft(key).catch(toastError), [key]);
+
+  const patch = draft && patchOf(draft);
+  return (
+    <Input
+      value={typed ?? version[field]}
+      error={ValidationError.isError(patch) ? patch.message : undefined}
+      onChangeText={(text) => typeDraft(version, field, text)}
+      onBlur={() => void finishDraft(key).catch(toastError)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { Platform } from "react-native";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { onSignOut } from "@/lib/account/lifecycle";
+import { newId } from "@/lib/newId";
+
+const downloads = (): Directory => new Directory(Paths.cache, "downloads");
+let underWay = 0;
+
+function clearDownloads(): void {
+  if (downloads().exists) downloads().delete();
+}
+
+onSignOut(clearDownloads);
+
+/** Fetches a file and offers it in the share sheet, under its own name. */
+export async function saveDownload(
+  url: string,
+  fileName: string,
+  onProgress: (receivedBytes: number) => void,
+): Promise<void> {
+  // Not right after sharing: on Android the chosen app may still be reading.
+  if (underWay === 0) clearDownloads();
+  underWay++;
+  try {
+    const folder = new Directory(downloads(), newId());
+    folder.create({ intermediates: true });
+    // The library leaves [ ] | and ^ unescaped, which Android's URI parser refuses.
+    const name = encodeURIComponent(fileName.replaceAll("/", "_"));
+    const file = new File(`${folder.uri.replace(/\/$/, "")}/${name}`);
+    await File.downloadFileAsync(url, file, {
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    }).catch((cause: unknown) => {
+      throw new Error("The download failed. Try again.", { cause });
+    });
+    // Given a type, iOS would change the extension, so only Android gets one.
+    await shareAsync(
+      file.uri,
+      Platform.OS === "android" ? { mimeType: file.type || "*/*" } : {},
+    );
+  } finally {
+    underWay--;
+  }
+}

@@ -1,0 +1,13 @@
+/** Hands the address to the browser, which streams it to disk by itself. */
+export async function saveDownload(
+  url: string,
+  fileName: string,
+  _onProgress: (receivedBytes: number) => void,
+): Promise<void> {
+  const link = document.createElement("a");
+  link.href = url;
+  link.download = fileName;
+  // Another origin ignores `download`; an error page must not replace the app.
+  if (link.origin !== window.location.origin) link.target = "_blank";
+  link.click();
+}
