@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+
+import type { Version } from "@mixver/contract/versions";
+
+import { Icon } from "@/components/ui/icon";
+import { PagedList } from "@/components/ui/pagedList";
+import { StageBadge } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { VersionTitle } from "@/components/versions/versionTitle";
+import { itemsOf } from "@/lib/api/paging";
+import type { useProjectVersions } from "@/lib/api/versions";
+import { dotted, formatDate } from "@/lib/format";
+import { isPlayable } from "@/lib/versions/comparing";
+import { firstLine } from "@/lib/versions/history";
+
+export function VersionPicker({
+  query,
+  chosenId,
+  onPick,
+}: {
+  query: ReturnType<typeof useProjectVersions>;
+  chosenId: string;
+  onPick: (version: Version) => void;
+}): ReactElement {
+  return (
+    <PagedList
+      query={query}
+      items={itemsOf(query.data).filter(isPlayable)}
+      empty={{ icon: "layers", title: "No versions to choose from" }}
+      renderItem={(version) => (
+        <Touchable className="gap-0.5 py-2" onPress={() => onPick(version)}>
+          <VersionTitle number={version.number} label={version.label}>
+            {version.id === chosenId && <Icon name="check" color="primary" />}
+            <StageBadge stage={version.stage} />
+          </VersionTitle>
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {dotted(
+              formatDate(version.createdAt),
+              firstLine(version.changeLog),
+            )}
+          </Text>
+        </Touchable>
+      )}
+    />
+  );
+}
