@@ -1,6 +1,8 @@
 import type { Server, ServerResponse } from "node:http";
 import type { Socket } from "node:net";
 
+import type { Log } from "./adapters/log";
+
 const SWEEP_MS = 25;
 const STALLED_AFTER_MS = 2000;
 const LONGEST_WAIT_MS = 25_000;
@@ -12,6 +14,7 @@ const LONGEST_WAIT_MS = 25_000;
  */
 export function drainable(
   server: Server,
+  log: Log,
 ): (close: () => Promise<void>) => Promise<void> {
   const connections = new Map<Socket, ServerResponse | undefined>();
   server.on("connection", (socket: Socket) => {
@@ -35,6 +38,7 @@ export function drainable(
   return async (close) => {
     const sweeper = setInterval(sweep, SWEEP_MS);
     const deadline = setTimeout(() => {
+      log.warn(`Closing ${connections.size} connections that are still busy`);
       for (const socket of connections.keys()) socket.destroy();
     }, LONGEST_WAIT_MS);
     try {

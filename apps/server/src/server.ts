@@ -36,7 +36,7 @@ export async function startServer(ctx: Context): Promise<RunningServer> {
   const app = buildApp(ctx);
   await attachRealtime(app, ctx);
   await app.ready();
-  const drain = drainable(app.server);
+  const drain = drainable(app.server, ctx.log);
   try {
     // For the name, Fastify would open a second server that has no sockets.
     await app.listen({ host: host === "localhost" ? "127.0.0.1" : host, port });

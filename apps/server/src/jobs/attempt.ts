@@ -29,6 +29,9 @@ export async function attemptJob(
 
   let failure: { error: unknown } | undefined;
   try {
+    if (handler.giveUp && attempts > MAX_ATTEMPTS) {
+      throw new Error("The process ended during the job's last attempt");
+    }
     await handler.run(ctx, subject, stop.signal);
   } catch (error) {
     failure = { error };

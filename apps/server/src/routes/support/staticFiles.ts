@@ -60,7 +60,7 @@ export async function sendStaticFile(
 
   const encoding = encodingFor(request, path);
   const { bytes, etag } = await encoded.forceFetch(
-    `${encoding} ${stats.mtimeMs} ${path}`,
+    `${encoding} ${stats.mtimeMs} ${stats.size} ${path}`,
     { context: { path, encoding } },
   );
   const type = send.mime.getType(path) ?? "application/octet-stream";
