@@ -12,6 +12,7 @@ import { dirname, join, sep } from "node:path";
 import { pipeline } from "node:stream/promises";
 
 import { newId } from "../ids";
+import { copyRange } from "./copyRange";
 import { syncFile, syncFolder, unlessMissing } from "./files";
 import { MissingMediaError, type MediaStore, type Upload } from "./mediaStore";
 import { withScratchIn } from "./scratch";
@@ -88,6 +89,12 @@ export function createDiskStore(dataDir: string): MediaStore {
         ...range,
         highWaterMark: READ_CHUNK_BYTES,
       });
+    },
+
+    async send(key, range, begin) {
+      const handle = await unlessMissing(open(pathOf(key)));
+      if (!handle) throw new MissingMediaError(key);
+      await copyRange(handle, range, begin()).finally(() => handle.close());
     },
 
     async withLocalFile(key, work) {

@@ -1,4 +1,4 @@
-import type { Readable } from "node:stream";
+import type { Readable, Writable } from "node:stream";
 
 /** Both ends are included, as in HTTP. */
 export interface ByteRange {
@@ -31,6 +31,11 @@ export interface MediaStore {
   size(key: string): Promise<number | null>;
   /** Rejects with MissingMediaError when there is no such file. */
   read(key: string, range?: ByteRange): Promise<Readable>;
+  /**
+   * Like `read`, but faster, straight into a response. `begin` is called once
+   * the file is open. A destination that closes early is no error.
+   */
+  send(key: string, range: ByteRange, begin: () => Writable): Promise<void>;
   /** Lends a path to read the file from, for programs that need to seek. */
   withLocalFile<Result>(
     key: string,

@@ -5,12 +5,14 @@ import type { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { S3, S3ServiceException } from "@aws-sdk/client-s3";
 
+import { errorCode } from "../errors";
 import type { S3Settings } from "../settings";
 import { MissingMediaError, type MediaStore } from "./mediaStore";
 import { withScratchIn } from "./scratch";
 
 // Each listener holds a connection for as long as a song plays.
 const AGENT = { keepAlive: true, maxSockets: Infinity };
+const CLOSED_EARLY = /^ERR_STREAM_(PREMATURE_CLOSE|UNABLE_TO_PIPE)$/;
 const CONNECT_TIMEOUT_MS = 10_000;
 
 /** Null when the store answers that there is no such object or upload. */
@@ -101,6 +103,16 @@ export function createS3Store(
       const object = await unlessGone(s3.getObject({ Bucket, Key, Range }));
       if (!object) throw new MissingMediaError(Key);
       return object.Body as Readable;
+    },
+
+    async send(key, range, begin) {
+      const body = await store.read(key, range);
+      try {
+        await pipeline(body, begin());
+      } catch (error) {
+        body.destroy();
+        if (!CLOSED_EARLY.test(errorCode(error) ?? "")) throw error;
+      }
     },
 
     withLocalFile: (key, work) =>

@@ -1,3 +1,4 @@
+import type { OutgoingHttpHeaders } from "node:http";
 import contentDisposition from "content-disposition";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import parseRange from "range-parser";
@@ -65,13 +66,24 @@ export async function sendFile(
   if (hasCurrentCopy(request, etag)) return reply.code(304).send();
 
   const range = rangeAskedFor(request, reply, size, etag);
-  const body = isHead ? undefined : await ctx.media.read(key, range);
-  if (range) {
-    reply
-      .code(206)
-      .header("content-range", `bytes ${range.start}-${range.end}/${size}`);
+  const { start, end } = range ?? { start: 0, end: size - 1 };
+  function head(): FastifyReply {
+    if (range) {
+      reply.code(206).header("content-range", `bytes ${start}-${end}/${size}`);
+    }
+    return describe(reply, file).header("content-length", end - start + 1);
   }
-  return describe(reply, file)
-    .header("content-length", range ? range.end - range.start + 1 : size)
-    .send(body);
+  if (isHead || size === 0) return head().send();
+
+  try {
+    await ctx.media.send(key, { start, end }, () => {
+      const headers = head().hijack().getHeaders() as OutgoingHttpHeaders;
+      return reply.raw.writeHead(reply.statusCode, headers);
+    });
+  } catch (err) {
+    if (!reply.sent) throw err;
+    ctx.log.error({ err }, "A file could not be sent to its end");
+    reply.raw.destroy();
+  }
+  return reply;
 }
