@@ -19,6 +19,11 @@ export class ChannelFilter {
     return Math.max(this.highest, -this.lowest);
   }
 
+  /** A sample that is infinite or not a number spoils the state for good. */
+  get isValid(): boolean {
+    return this.state.every(Number.isFinite);
+  }
+
   /**
    * The hot loop. Phones interpret it, so it keeps to local variables and as
    * few fractional operations as the filter allows: the high-pass's zeros come

@@ -61,7 +61,7 @@ export class LoudnessMeter {
 
   /** False once a sample was infinite or not a number. */
   get isValid(): boolean {
-    return Number.isFinite(this.peak + (this.stepPowers.at(-1) ?? 0));
+    return this.channels.every(({ filter }) => filter.isValid);
   }
 
   read(): LoudnessReading {

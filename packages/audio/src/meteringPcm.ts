@@ -8,12 +8,10 @@ export interface MeteringHeader extends Required<StreamLayout> {
   frames: number;
   /** The sample value of 0 dBFS: a power of two that suits the file's peak. */
   fullScale: number;
-  /** The original goes on past what is here. */
-  isExcerpt: boolean;
 }
 
 export const MEASURED_MINUTES = 15;
-export const METERING_HEADER_BYTES = 32;
+export const METERING_HEADER_BYTES = 28;
 const MAGIC = 0x4d584d31; // "MXM1"
 
 export function encodeMeteringHeader(header: MeteringHeader): Uint8Array {
@@ -23,8 +21,7 @@ export function encodeMeteringHeader(header: MeteringHeader): Uint8Array {
   view.setUint32(8, header.channels, true);
   view.setUint32(12, header.channelMask, true);
   view.setUint32(16, header.frames, true);
-  view.setUint32(20, Number(header.isExcerpt), true);
-  view.setFloat64(24, header.fullScale, true);
+  view.setFloat64(20, header.fullScale, true);
   return new Uint8Array(view.buffer);
 }
 
@@ -38,7 +35,6 @@ export function decodeMeteringHeader(bytes: ArrayBuffer): MeteringHeader {
     channels: view.getUint32(8, true),
     channelMask: view.getUint32(12, true),
     frames: view.getUint32(16, true),
-    isExcerpt: view.getUint32(20, true) === 1,
-    fullScale: view.getFloat64(24, true),
+    fullScale: view.getFloat64(20, true),
   };
 }

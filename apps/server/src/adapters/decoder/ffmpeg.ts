@@ -38,7 +38,9 @@ const FILE_FAULTS: [RegExp, BadAudioKind][] = [
   [/unsupported codec|decoder.* not found|no decoder found/i, "unsupported"],
   [/matches no streams/i, "no_audio"],
   [/invalid data|corrupt|error while decoding|decoding error/i, "damaged"],
+  [/^\[(aac|alac|flac) @/m, "damaged"],
 ];
+const SYSTEM_FAULT = /no space left|cannot allocate|input\/output error|quota/i;
 const LOG_CHARACTERS = 8000;
 const LOW_PRIORITY = 15;
 
@@ -84,7 +86,9 @@ export async function* runFfmpeg(
   if (failure) throw failure;
   if (child.exitCode === 0) return;
   const fault = FILE_FAULTS.find(([pattern]) => pattern.test(log));
-  if (fault && !child.signalCode) throw badAudio(fault[1]);
+  if (fault && !child.signalCode && !SYSTEM_FAULT.test(log)) {
+    throw badAudio(fault[1]);
+  }
   const ending = child.signalCode ?? `code ${child.exitCode}`;
   throw new Error(`ffmpeg ended with ${ending}: ${log.trim()}`);
 }

@@ -39,7 +39,7 @@ async function writeScaled(
     let header: MeteringHeader | undefined;
     let peak = 0;
     for await (const { layout, samples } of readSamples(job)) {
-      header ??= { ...layout, fullScale, frames: 0, isExcerpt: false };
+      header ??= { ...layout, fullScale, frames: 0 };
       const framesLeft =
         MEASURED_MINUTES * 60 * layout.sampleRate - header.frames;
       const wanted = samples.subarray(0, framesLeft * layout.channels);
@@ -47,8 +47,7 @@ async function writeScaled(
       peak = Math.max(peak, quantize(wanted, fullScale, scaled));
       await file.writeFile(new Uint8Array(scaled.buffer));
       header.frames += wanted.length / layout.channels;
-      header.isExcerpt = wanted.length < samples.length;
-      if (header.isExcerpt) break;
+      if (wanted.length < samples.length) break;
     }
     if (!header) throw badAudio("no_audio");
     await file.write(encodeMeteringHeader(header), 0, METERING_HEADER_BYTES, 0);

@@ -27,5 +27,8 @@ export async function* readChunks(
     // Some programs leave out the zero that pads a chunk to an even size.
     if (size % 2 === 1 && !(await source.peek(position, 1))[0]) position++;
   }
-  if (position > source.size + 1) throw badAudio("truncated");
+  const formSize = (await source.read(formStart + 4, 4))[
+    `readUInt32${byteOrder}`
+  ]();
+  if (formStart + 8 + formSize > source.size) throw badAudio("truncated");
 }

@@ -67,8 +67,9 @@ async function findFrames(
     for (let found = 1; ; found++) {
       const frame = parseFrame(bytes.subarray(next, next + 4));
       if (!frame) break;
-      if (found === FRAMES_TO_TRUST) return from + at;
       next += frame.bytes;
+      const isWholeFile = at === 0 && from + next >= source.size;
+      if (found === FRAMES_TO_TRUST || isWholeFile) return from + at;
     }
   }
   return null;

@@ -1,0 +1,43 @@
+import { expect, it } from "vitest";
+
+import { synthesizeWav } from "@mixver/testkit/wav";
+
+import { createDecoder } from "../createDecoder";
+import { BadAudioError } from "../decoder";
+import { fileOf, newPath } from "./support";
+
+const source = fileOf(synthesizeWav());
+const faultOf = (work) =>
+  work.then(
+    () => "finished",
+    (error) => error,
+  );
+
+it("ends a job at its time limit, as a passing fault", async () => {
+  const decoder = await createDecoder({ engine: "wasm", jobMs: 1 });
+  const fault = await faultOf(decoder.writePlaybackCopy(source, newPath()));
+  expect(fault.message).toContain("time limit");
+  expect(fault).not.toBeInstanceOf(BadAudioError);
+});
+
+it("does not blame the audio for a missing source or an unwritable target", async () => {
+  const decoder = await createDecoder({ engine: "wasm" });
+  for (const work of [
+    () => decoder.inspect(newPath()),
+    () => decoder.writePlaybackCopy(source, `${newPath()}/copy`),
+  ]) {
+    const fault = await faultOf(work());
+    expect(fault.message).toContain("ENOENT");
+    expect(fault).not.toBeInstanceOf(BadAudioError);
+  }
+});
+
+it("inspects a new file ahead of waiting AAC copies, and stops those on closing", async () => {
+  const decoder = await createDecoder({ engine: "wasm" });
+  const copies = Array.from({ length: 200 }, () =>
+    faultOf(decoder.writeDataSaverCopy(source, newPath())),
+  );
+  expect((await decoder.inspect(source)).durationSec).toBe(1);
+  await decoder.close();
+  expect((await copies.at(-1)).message).toContain("closed");
+});

@@ -1,0 +1,167 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+
+import { synthesizeWav } from "@mixver/testkit/wav";
+
+import { createDecoder } from "../createDecoder";
+import { fileOf, measureFile, refusalOf } from "./support";
+
+const decoder = await createDecoder({ engine: "wasm" });
+const tone = { frequency: 1000, amplitude: 0.1, sampleRate: 48_000 };
+const clean = synthesizeWav(tone);
+const [riff, format, data] = [
+  clean.subarray(0, 12),
+  clean.subarray(12, 36),
+  clean.subarray(36),
+];
+
+function chunk(id, body, pad = body.length % 2) {
+  const header = Buffer.alloc(8, id);
+  header.writeUInt32LE(body.length, 4);
+  return Buffer.concat([header, Buffer.from(body), Buffer.alloc(pad)]);
+}
+
+function withDataSize(size) {
+  const file = Buffer.from(clean);
+  file.writeUInt32LE(size, 40);
+  return file;
+}
+
+function floatWav(amplitude) {
+  const file = synthesizeWav({ ...tone, bitDepth: 32 });
+  file.writeUInt16LE(3, 20);
+  for (let at = 44; at < file.length; at += 4) {
+    file.writeFloatLE((file.readInt32LE(at) / 2 ** 31) * 10 * amplitude, at);
+  }
+  return file;
+}
+
+describe("inspect", () => {
+  it.each([
+    [16, false],
+    [24, false],
+    [32, true],
+  ])("reads %i-bit PCM", async (bitDepth, needsPlaybackCopy) => {
+    const file = synthesizeWav({ ...tone, bitDepth, seconds: 3 });
+    expect(await decoder.inspect(fileOf(file))).toEqual({
+      format: "wav",
+      durationSec: 3,
+      sampleRate: 48_000,
+      channels: 2,
+      bitDepth,
+      needsPlaybackCopy,
+      peaks: Array(1024).fill(
+        expect.toSatisfy((peak) => peak === 25 || peak === 26),
+      ),
+      reference: {
+        integratedLufs: expect.closeTo(-20, 1),
+        peakDbfs: expect.closeTo(-20, 2),
+      },
+    });
+  });
+
+  it.each([
+    [
+      "metadata all around",
+      [riff, chunk("JUNK", "odd"), format, data, chunk("iXML", "<x/>")],
+      false,
+    ],
+    [
+      "an odd chunk with no padding",
+      [riff, format, chunk("bext", "odd", 0), data],
+      false,
+    ],
+    [
+      "a cut tag after the audio",
+      [clean, chunk("id3 ", "a long tag").subarray(0, 11)],
+      false,
+    ],
+    ["sizes left open by a pipe", [withDataSize(0xffffffff)], true],
+    ["a size never filled in", [withDataSize(0)], true],
+  ])(
+    "reads a file with %s like a clean one",
+    async (_name, parts, needsPlaybackCopy) => {
+      expect(await decoder.inspect(fileOf(Buffer.concat(parts)))).toEqual({
+        ...(await decoder.inspect(fileOf(clean))),
+        needsPlaybackCopy,
+      });
+    },
+  );
+
+  it("names what is wrong with a bad file", async () => {
+    const notANumber = floatWav(0.5);
+    notANumber.writeFloatLE(NaN, 4044);
+    const noSamples = [riff, format, chunk("data", "")];
+    const files = [
+      ["empty", []],
+      ["not_audio", [Buffer.from("<html>Not found</html>".repeat(99))]],
+      ["no_audio", noSamples],
+      ["no_audio", [...noSamples, chunk("minf", "x".repeat(9000))]],
+      ["truncated", [clean.subarray(0, 30)]],
+      ["truncated", [clean.subarray(0, 44)]],
+      ["truncated", [clean.subarray(0, -2)]],
+      ["damaged", [riff, data]],
+      ["damaged", [notANumber]],
+    ];
+    for (const [kind, parts] of files) {
+      expect(await refusalOf(decoder, Buffer.concat(parts))).toBe(kind);
+    }
+  });
+
+  it("answers any damage to the layout or size with a reading or a reason", async () => {
+    const field = fc.constantFrom(4, 16, 24, 25, 26, 27, 40, 41, 42, 43);
+    await fc.assert(
+      fc.asyncProperty(field, fc.nat(255), async (at, byte) => {
+        const file = synthesizeWav({ seconds: 0.01 });
+        file[at] = byte;
+        expect(await refusalOf(decoder, file)).toBeTypeOf("string");
+      }),
+      { seed: 7, numRuns: 60 },
+    );
+  });
+
+  it.each([
+    [{ sampleRate: 7999 }, "unsupported"],
+    [{ sampleRate: 8000 }, "accepted"],
+    [{ sampleRate: 384_000 }, "accepted"],
+    [{ sampleRate: 384_001 }, "unsupported"],
+    [{ channels: 8 }, "accepted"],
+    [{ channels: 9 }, "unsupported"],
+  ])("has %o %s", async (layout, answer) => {
+    expect(
+      await refusalOf(decoder, synthesizeWav({ seconds: 0.1, ...layout })),
+    ).toBe(answer);
+  });
+
+  it("stops at the most samples that it will decode", async () => {
+    const limited = (maxSamples) =>
+      createDecoder({ engine: "wasm", maxSamples });
+    expect(await refusalOf(await limited(96_000), clean)).toBe("accepted");
+    expect(await refusalOf(await limited(95_999), clean)).toBe("too_long");
+  });
+});
+
+describe("the metering PCM", () => {
+  it.each([4, 1, 0.9, 0.13, 0.001])(
+    "keeps the level of a float file that peaks at %f",
+    async (amplitude) => {
+      const source = fileOf(floatWav(amplitude));
+      const { reference } = await decoder.inspect(source);
+      const { integratedLufs, peakDbfs } = await measureFile(decoder, source);
+      expect(peakDbfs).toBeCloseTo(20 * Math.log10(amplitude), 2);
+      expect(integratedLufs).toBeCloseTo(reference.integratedLufs, 2);
+    },
+  );
+
+  it("holds the first 15 minutes and no more", async () => {
+    const signal = (timeSec) =>
+      (timeSec < 900 ? 0.25 : 0.9) * Math.sin(6283 * timeSec);
+    const source = fileOf(
+      synthesizeWav({ seconds: 901, sampleRate: 8000, channels: 1, signal }),
+    );
+    expect(await measureFile(decoder, source)).toMatchObject({
+      measuredSec: 900,
+      peakDbfs: expect.closeTo(-12.04, 1),
+    });
+  });
+});
