@@ -1,0 +1,1 @@
+export { ProjectCheckScreen as default } from "@/components/masterCheck/masterCheckScreens";

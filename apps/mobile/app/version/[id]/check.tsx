@@ -1,0 +1,1 @@
+export { VersionCheckScreen as default } from "@/components/masterCheck/masterCheckScreens";
