@@ -1,6 +1,7 @@
 import type { Pool } from "pg";
 
 import type { Clock } from "./adapters/clock";
+import type { CoverArtist } from "./adapters/coverArt/coverArtist";
 import type { Decoder } from "./adapters/decoder/decoder";
 import type { Log } from "./adapters/log";
 import type { Mail } from "./adapters/mail";
@@ -12,6 +13,7 @@ import type { Settings } from "./settings";
 
 export interface Adapters {
   clock: Clock;
+  coverArtist: CoverArtist;
   decoder: Decoder;
   log: Log;
   mail: Mail;

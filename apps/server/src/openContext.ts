@@ -4,6 +4,7 @@ import { access, constants, mkdir } from "node:fs/promises";
 import { join } from "node:path";
 
 import { createClock } from "./adapters/clock";
+import { createCoverArtist } from "./adapters/coverArt/createCoverArtist";
 import { connect, SQLITE_FILE } from "./adapters/database/connection";
 import { migrate } from "./adapters/database/migrate";
 import { createDecoder } from "./adapters/decoder/createDecoder";
@@ -95,6 +96,7 @@ export async function openContext(
       media,
       events: createEvents(log),
       clock: createClock(),
+      coverArtist: createCoverArtist(settings.imageApiUrl),
       decoder: adapters.decoder ?? (await createDecoder()),
       mail: createMail(settings, log),
       profilePages: createProfilePages(settings.profileAllowHosts),
