@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
+import { number, object } from "yup";
 
 import { REQUEST_LIMITS } from "@mixver/contract/common";
 
 import { useTestServer } from "../../__tests__/harness";
+import { parse } from "../support/input";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const server = useTestServer();
@@ -59,6 +61,12 @@ test.each([
   [201, '\ufeff{"title":"A"}'],
 ])("%i for the body %j", async (status, text) => {
   expect((await postText(text)).status).toBe(status);
+});
+
+test("a name that every object has is dropped at any depth", async () => {
+  const schema = object({ inner: object({ a: number() }) });
+  const input = { valueOf: 1, inner: { a: 1, constructor: 2 } };
+  expect(parse(schema, input)).toEqual({ inner: { a: 1 } });
 });
 
 test("a body of another type is refused", async () => {

@@ -4,6 +4,17 @@ import { ValidationError, type AnyObjectSchema, type InferType } from "yup";
 
 import { AppError } from "../../errors";
 
+/** yup takes a key such as "constructor" for a field of the schema, and throws. */
+function withoutInheritedNames(value: unknown): unknown {
+  if (typeof value !== "object" || value === null) return value;
+  if (Array.isArray(value)) return value.map(withoutInheritedNames);
+  return Object.fromEntries(
+    Object.entries(value)
+      .filter(([name]) => !(name in Object.prototype))
+      .map(([name, inner]) => [name, withoutInheritedNames(inner)]),
+  );
+}
+
 /** Reads a body or query by its schema. Unknown fields are dropped. */
 export function parse<Schema extends AnyObjectSchema>(
   schema: Schema,
@@ -13,12 +24,8 @@ export function parse<Schema extends AnyObjectSchema>(
   if (!isObject || Array.isArray(input) || input instanceof Readable) {
     throw new AppError("invalid", "The body must be a JSON object.");
   }
-  // yup would take a field named "constructor" for one of the schema's.
-  const known = Object.entries(input).filter(([name]) =>
-    Object.hasOwn(schema.fields, name),
-  );
   try {
-    return schema.validateSync(Object.fromEntries(known), {
+    return schema.validateSync(withoutInheritedNames(input), {
       abortEarly: false,
       stripUnknown: true,
     });
