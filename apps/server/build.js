@@ -1,11 +1,36 @@
-import { rmSync } from "node:fs";
+import { cpSync, readFileSync, rmSync } from "node:fs";
 import { createRequire } from "node:module";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import { build } from "esbuild";
 
 const here = import.meta.dirname;
 const dist = join(here, "dist");
 const require = createRequire(import.meta.url);
+
+const FONT = /"(@expo-google-fonts\/([\w-]+))\/[^"]+\.ttf"/g;
+
+/** An installed package has no font packages, so dist/ carries what is named. */
+const copyFonts = {
+  name: "copy-fonts",
+  setup({ onLoad }) {
+    onLoad({ filter: /fonts\.ts$/ }, ({ path }) => ({
+      loader: "ts",
+      contents: readFileSync(path, "utf8").replace(
+        FONT,
+        (literal, fontPackage, family) => {
+          const font = require.resolve(JSON.parse(literal));
+          const copy = `./fonts/${basename(font)}`;
+          cpSync(font, join(dist, copy));
+          cpSync(
+            require.resolve(`${fontPackage}/LICENSE_FONT`),
+            join(dist, `fonts/${family}-LICENSE.txt`),
+          );
+          return JSON.stringify(copy);
+        },
+      ),
+    }));
+  },
+};
 
 rmSync(dist, { recursive: true, force: true });
 
@@ -28,5 +53,6 @@ await build({
     // Bundled CommonJS packages need require() for Node's own modules.
     js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);',
   },
+  plugins: [copyFonts],
   logLevel: "warning",
 });
