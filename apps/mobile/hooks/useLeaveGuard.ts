@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { usePreventRemove } from "expo-router";
 
 import { confirmDiscard } from "@/stores/prompts";
@@ -7,8 +8,17 @@ import { confirmDiscard } from "@/stores/prompts";
  * before leaving on purpose, such as after a save.
  */
 export function useLeaveGuard(unsaved: boolean): () => void {
-  const allowLeaving = usePreventRemove(unsaved, async ({ repeat }) => {
-    if (await confirmDiscard()) repeat();
-  });
-  return allowLeaving;
+  const [leaving, setLeaving] = useState(false);
+  const stopGuarding = usePreventRemove(
+    unsaved && !leaving,
+    async ({ repeat }) => {
+      if (!(await confirmDiscard())) return;
+      setLeaving(true);
+      repeat();
+    },
+  );
+  return () => {
+    setLeaving(true);
+    stopGuarding();
+  };
 }

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 
 import type { HomeSummary } from "@mixver/contract/versions";
 
+import { UnreadComments } from "@/components/comments/unreadComments";
 import { OpenMilestones } from "@/components/releases/openMilestones";
 import { Card } from "@/components/ui/card";
 import { Screen } from "@/components/ui/screen";
@@ -76,6 +77,7 @@ function Dashboard({ home }: { home: HomeSummary }): ReactElement {
         <StageCount label="Mixing" count={home.mixing} tone="primary" />
         <StageCount label="Mastered" count={home.mastered} tone="secondary" />
       </View>
+      <UnreadComments />
       <OpenMilestones />
       {home.recentUploads.length === 0 ? (
         <FirstMixPrompt hasProjects={home.projectCount > 0} />

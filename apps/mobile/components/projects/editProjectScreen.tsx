@@ -7,6 +7,7 @@ import { goBack, Screen } from "@/components/ui/screen";
 import { QueryState } from "@/components/ui/states";
 import { editProject, useProject } from "@/lib/api/projects";
 import { changedFields } from "@/lib/outbox/defineEdit";
+import { updateProject } from "@/lib/player/commands";
 import { ProjectForm } from "./projectForm";
 
 function EditForm({ project }: { project: Project }): ReactElement {
@@ -16,6 +17,7 @@ function EditForm({ project }: { project: Project }): ReactElement {
     const changes = changedFields(opened, details);
     if (Object.keys(changes).length > 0) {
       await editProject({ id: opened.id, changes });
+      updateProject(opened.id, { title: changes.title });
     }
     return opened.id;
   };

@@ -13,6 +13,7 @@ import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { messageOf } from "@/lib/api/apiError";
 import { uploadArtwork } from "@/lib/artwork";
+import { updateProject } from "@/lib/player/commands";
 import { toast } from "@/stores/prompts";
 import { ArtworkField } from "./artworkField";
 
@@ -41,13 +42,15 @@ export function ProjectForm({
       const id = await onSave({ title, genre, bpm, key });
       const { photoUri } = form.values;
       if (photoUri) {
-        await uploadArtwork(id, photoUri).catch((error: unknown) =>
-          toast(
-            `The project is saved, but not its artwork. ${messageOf(error)}`,
-            {
-              tone: "error",
-            },
-          ),
+        await uploadArtwork(id, photoUri).then(
+          (saved) => updateProject(id, saved),
+          (error: unknown) =>
+            toast(
+              `The project is saved, but not its artwork. ${messageOf(error)}`,
+              {
+                tone: "error",
+              },
+            ),
         );
       }
       allowLeaving();

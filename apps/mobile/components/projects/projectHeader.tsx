@@ -1,5 +1,81 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { router } from "expo-router";
+
 import type { Project } from "@mixver/contract/projects";
 
-export function ProjectHeader(_props: { project: Project }): null {
-  return null;
+import { AddToCollection } from "@/components/collections/addToCollection";
+import { ActionMenu } from "@/components/ui/actionMenu";
+import { Artwork } from "@/components/ui/artwork";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { dotted } from "@/lib/format";
+import { DeleteProjectSheet } from "./deleteProjectSheet";
+import { CurrentStage, tempoAndKey } from "./projectCard";
+
+export function ProjectHeader({ project }: { project: Project }): ReactElement {
+  const [deleting, setDeleting] = useState(false);
+  const open = (screen: string) => () =>
+    router.push(`/project/${project.id}/${screen}`);
+  const details = dotted(project.genre, tempoAndKey(project));
+
+  return (
+    <View className="gap-4">
+      <View className="flex-row items-center gap-4">
+        <Artwork url={project.thumbnailUrl} seed={project.title} size={112} />
+        <View className="flex-1 gap-1">
+          <Text variant="heading" numberOfLines={3}>
+            {project.title}
+          </Text>
+          {details !== "" && (
+            <Text variant="small" tone="muted">
+              {details}
+            </Text>
+          )}
+          <View className="flex-row items-center justify-between">
+            <CurrentStage project={project} />
+            <ActionMenu
+              label="Project options"
+              title={project.title}
+              actions={[
+                {
+                  label: "Edit project",
+                  icon: "edit-2",
+                  onPress: open("edit"),
+                },
+                {
+                  label: "Generate artwork",
+                  icon: "image",
+                  onPress: open("art"),
+                },
+                {
+                  label: "Delete project",
+                  icon: "trash-2",
+                  destructive: true,
+                  onPress: () => setDeleting(true),
+                },
+              ]}
+            />
+          </View>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {project.currentVersion && (
+          <Button
+            label="Master Check"
+            icon="activity"
+            variant="outline"
+            size="small"
+            onPress={open("check")}
+          />
+        )}
+        <AddToCollection project={project} />
+      </View>
+      <DeleteProjectSheet
+        project={project}
+        visible={deleting}
+        onClose={() => setDeleting(false)}
+      />
+    </View>
+  );
 }

@@ -47,6 +47,7 @@ export function Button({
       className={mergeClasses(
         "flex-row items-center justify-center gap-2 rounded-control py-2",
         small ? "px-3" : "min-h-12 px-4",
+        busy && "opacity-100",
         surface,
         className,
       )}

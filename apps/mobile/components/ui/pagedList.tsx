@@ -15,18 +15,20 @@ import {
   type EmptyStateProps,
 } from "./states";
 
-type Props<Item> = {
-  query: UseInfiniteQueryResult<Pages<Item>>;
+type Source<Item> =
+  | { query: UseInfiniteQueryResult<Pages<Item>>; items?: undefined }
+  /** Rows made from the query's items, such as a filtered part of them. */
+  | { query: UseInfiniteQueryResult<Pages<unknown>>; items: Item[] };
+
+type Props<Item> = Source<Item> & {
   renderItem: (item: Item, index: number) => ReactElement | null;
   empty: EmptyStateProps;
   header?: ReactElement;
   footer?: ReactElement;
-  /** What to show in place of the query's items, such as a filtered part. */
-  items?: Item[];
 } & Pick<
-  FlashListProps<Item>,
-  "numColumns" | "contentContainerStyle" | "extraData"
->;
+    FlashListProps<Item>,
+    "numColumns" | "contentContainerStyle" | "extraData" | "getItemType"
+  >;
 
 /** A paged query as a list, with every state. Put it in a non-scrolling Screen. */
 export function PagedList<Item extends { id: string }>({
@@ -35,7 +37,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   footer,
-  items = itemsOf(query.data),
+  items = itemsOf(query.data) as Item[],
   ...props
 }: Props<Item>): ReactElement {
   const [pulled, setPulled] = useState(false);
