@@ -33,6 +33,12 @@ export function saveSession(changes: Partial<Session>): void {
   useSession.setState(session);
 }
 
+export function currentUserId(): string {
+  const { account } = useSession.getState();
+  if (!account) throw new Error("Nobody is signed in.");
+  return account.userId;
+}
+
 /** Names the signed-in account on its server; safe in a key or a file name. */
 export function accountKey(
   { serverUrl, account }: Session = useSession.getState(),

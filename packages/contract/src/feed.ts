@@ -28,8 +28,8 @@ export interface FeedComment {
 
 export interface BlockedUser {
   id: string;
-  displayName: string;
-  artistName: string;
+  /** Their artist name, which the feed shows on posts and comments alike. */
+  name: string;
 }
 
 export const FEED_LIMITS = {

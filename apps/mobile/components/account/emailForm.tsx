@@ -67,7 +67,6 @@ export function EmailForm({
       />
       {!choosingServer && (
         <Touchable
-          aria-label="Change server"
           onPress={() => setChoosingServer(true)}
           className="flex-row items-center justify-center gap-2"
         >

@@ -16,7 +16,7 @@ const STEPS = [
     name: "displayName",
     label: "Display name",
     question: "What should we call you?",
-    hint: "Shown beside the comments you write.",
+    hint: "Shown beside the comments you leave on your mixes.",
   },
   {
     name: "artistName",

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { router } from "expo-router";
 
 import type { HomeSummary } from "@mixver/contract/versions";
 
@@ -31,7 +30,6 @@ async function askToSignOut(): Promise<void> {
       destructive: true,
     }));
   if (!agreed) return;
-  router.navigate("/");
   if (!(await signOut())) {
     toast("Signed out on this device. The server could not be told.");
   }
@@ -47,7 +45,6 @@ async function askToDeleteAccount(): Promise<void> {
     destructive: true,
   });
   if (!agreed) return;
-  router.navigate("/");
   await deleteAccount();
   toast("Your account has been deleted.");
 }

@@ -9,6 +9,7 @@ import { QueryState } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/lib/api/me";
 import { AccountSettings } from "./accountSettings";
+import { BlockedUsers } from "./blockedUsers";
 import { ProfileForm } from "./profileForm";
 
 export function SettingsScreen(): ReactElement {
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <ProfileLinkSetting />
       <PlaybackSettings />
+      <BlockedUsers />
       <AccountSettings />
       <Text variant="figure" tone="muted" className="text-center">
         Version {Constants.expoConfig?.version}

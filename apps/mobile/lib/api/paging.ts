@@ -7,9 +7,16 @@ import type {
 import { PAGE_SIZE, type Page } from "@mixver/contract/common";
 
 import { get } from "./client";
+import { queryClient } from "./queryClient";
 
 type Cursor = string | undefined;
 export type Pages<Item> = InfiniteData<Page<Item>>;
+
+/** An empty list, to seed one that an edit adds to before it was fetched. */
+export const NO_PAGES: Pages<never> = {
+  pages: [{ items: [], nextCursor: null }],
+  pageParams: [undefined],
+};
 
 /** Options for `useInfiniteQuery` over one of the API's lists. */
 export function pagedQuery<Item>(
@@ -28,6 +35,13 @@ export function pagedQuery<Item>(
 
 export function itemsOf<Item>(data: Pages<Item> | undefined): Item[] {
   return data?.pages.flatMap(({ items }) => items) ?? [];
+}
+
+/** The items of every cached paged list whose key begins with `prefix`. */
+export function cachedItems<Item>(prefix: QueryKey): Item[] {
+  return queryClient
+    .getQueriesData<Pages<Item>>({ queryKey: prefix })
+    .flatMap(([, pages]) => itemsOf(pages));
 }
 
 /** A whole list, for the few uses that need every item at once. */

@@ -21,11 +21,10 @@ import {
   type CacheEditor,
 } from "@/lib/outbox/cacheEditor";
 import { defineEdit } from "@/lib/outbox/defineEdit";
-import { useSession } from "@/stores/session";
+import { currentUserId } from "@/stores/session";
 import { get } from "./client";
 import { homeKey } from "./home";
-import { itemsOf, pagedQuery, type Pages } from "./paging";
-import { queryClient } from "./queryClient";
+import { cachedItems, NO_PAGES, pagedQuery, type Pages } from "./paging";
 
 export type ProjectDetails = Omit<ProjectPatch, "currentVersionId">;
 
@@ -51,20 +50,16 @@ export function useProjects(
   });
 }
 
-function listedProject(id: string): Project | undefined {
-  return queryClient
-    .getQueriesData<Pages<Project>>({ queryKey: projectKeys.lists })
-    .flatMap(([, pages]) => itemsOf(pages))
-    .find((project) => project.id === id);
-}
-
 /** Opens at once, offline too, with what the list already knows. */
 export function useProject(id: string): UseQueryResult<Project> {
   return useQuery({
     queryKey: projectKeys.detail(id),
     queryFn: ({ signal }) =>
       get<Project>(`/projects/${encodeURIComponent(id)}`, { signal }),
-    initialData: () => listedProject(id),
+    initialData: () =>
+      cachedItems<Project>(projectKeys.lists).find(
+        (project) => project.id === id,
+      ),
   });
 }
 
@@ -96,6 +91,7 @@ const queueNewProject = defineEdit<Project>("project.create", {
   text: typedText,
   show(project, cache) {
     cache.seed(projectKeys.detail(project.id), project);
+    cache.seed(projectKeys.list(""), NO_PAGES);
     cache.updateItems<Project>(projectKeys.list(""), (projects) =>
       including(projects, project),
     );
@@ -109,7 +105,7 @@ export async function createProject(details: NewProject): Promise<string> {
   const now = new Date().toISOString();
   await queueNewProject({
     id,
-    ownerId: useSession.getState().account?.userId ?? "",
+    ownerId: currentUserId(),
     title: details.title,
     genre: details.genre ?? null,
     bpm: details.bpm ?? null,

@@ -38,7 +38,7 @@ export function pageBlockedUsers(
   const blocked = db
     .selectFrom("blocks")
     .innerJoin("users", "users.id", "blocks.blockedId")
-    .select(["users.id", "displayName", "artistName", "blocks.createdAt"])
+    .select(["users.id", "artistName as name", "blocks.createdAt"])
     .where("blocks.userId", "=", userId);
   return keyPage(blocked, page, {
     by: { createdAt: "blocks.createdAt", id: "users.id" },

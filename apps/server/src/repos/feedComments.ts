@@ -14,7 +14,7 @@ function selectShownComments(db: Db, viewerId: string) {
       "feedComments.id",
       "feedComments.postId",
       "feedComments.ownerId as authorUserId",
-      "users.displayName as authorName",
+      "users.artistName as authorName",
       "feedComments.text",
       "feedComments.createdAt",
     ])
@@ -32,7 +32,7 @@ export function pageShownComments(
     page,
     {
       by: { createdAt: "feedComments.createdAt", id: "feedComments.id" },
-      direction: "asc",
+      direction: "desc",
     },
   );
 }

@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { newFeedCommentSchema, type FeedComment } from "@mixver/contract/feed";
+
+import { Button } from "@/components/ui/button";
+import { Field, FormError } from "@/components/ui/field";
+import { Text } from "@/components/ui/text";
+import { useForm } from "@/hooks/useForm";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { commentOnPost, deletePostComment } from "@/lib/api/feedEdits";
+import { formatDateTime } from "@/lib/format";
+import { ModerationMenu } from "./moderationMenu";
+
+export function PostComment({
+  comment,
+}: {
+  comment: FeedComment;
+}): ReactElement {
+  const { id, postId, authorUserId, authorName } = comment;
+  return (
+    <View className="pb-3">
+      <View className="flex-row items-center gap-2">
+        <Text variant="label" numberOfLines={1} className="shrink">
+          {authorName}
+        </Text>
+        <Text variant="small" tone="muted" className="grow">
+          {formatDateTime(comment.createdAt)}
+        </Text>
+        <ModerationMenu
+          // A recycled row must not keep another comment's open menu.
+          key={id}
+          target={{ targetType: "comment", targetId: id }}
+          author={{ id: authorUserId, name: authorName }}
+          onDelete={() => deletePostComment({ id, postId })}
+        />
+      </View>
+      <Text selectable>{comment.text}</Text>
+    </View>
+  );
+}
+
+export function PostCommentBox({ postId }: { postId: string }): ReactElement {
+  const form = useForm({
+    schema: newFeedCommentSchema,
+    initialValues: { text: "" },
+    async onSubmit({ text }, { resetForm }) {
+      await commentOnPost(postId, text);
+      resetForm();
+    },
+  });
+  useLeaveGuard(form.dirty);
+  return (
+    <>
+      <FormError form={form} />
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <Field
+            form={form}
+            name="text"
+            label="Comment"
+            hideLabel
+            placeholder="Add a comment"
+            multiline
+            className="max-h-32 min-h-12"
+          />
+        </View>
+        <Button
+          label="Send"
+          busy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import type { FeedComment, FeedPost } from "@mixver/contract/feed";
+
+import { get } from "./client";
+import { cachedItems, pagedQuery, type Pages } from "./paging";
+
+export const feedKeys = {
+  all: ["feed"],
+  list: ["feed", "list"],
+  post: (id: string) => ["feed", "post", id],
+  comments: (postId: string) => ["feed", "comments", postId],
+} as const;
+
+const postPath = (id: string): string => `/feed/${encodeURIComponent(id)}`;
+
+export function useFeed(): UseInfiniteQueryResult<Pages<FeedPost>> {
+  return useInfiniteQuery(pagedQuery<FeedPost>(feedKeys.list, "/feed"));
+}
+
+export function usePost(id: string): UseQueryResult<FeedPost> {
+  return useQuery({
+    queryKey: feedKeys.post(id),
+    queryFn: ({ signal }) => get<FeedPost>(postPath(id), { signal }),
+    initialData: () =>
+      cachedItems<FeedPost>(feedKeys.list).find((post) => post.id === id),
+  });
+}
+
+export function usePostComments(
+  postId: string,
+): UseInfiniteQueryResult<Pages<FeedComment>> {
+  return useInfiniteQuery(
+    pagedQuery<FeedComment>(
+      feedKeys.comments(postId),
+      `${postPath(postId)}/comments`,
+    ),
+  );
+}
