@@ -1,4 +1,4 @@
-export const widgetsDirectory = "file:///group/ExpoWidgets/";
+export const widgetsDirectory = "file:///mock/document/";
 
 /** What each widget was made with, and the props it was last given. */
 export const widgets = {};

@@ -1,9 +1,7 @@
-import { ApiError } from "@/lib/api/apiError";
-import { api } from "@/lib/api/client";
 import { DEVICE_NOUN } from "@/lib/device/keptFiles";
 import { currentTrack, usePlayerStore } from "@/stores/playerStore";
 import { toast } from "@/stores/prompts";
-import { refreshTracks } from "./knownTracks";
+import { diagnose, type Diagnosis } from "./diagnosis";
 import { currentEntry, jumpTo, neighbours, type QueueEntry } from "./queue";
 import type { Condition } from "./reading";
 import { sourceOf } from "./sources";
@@ -17,34 +15,15 @@ import {
   type TransportObserver,
 } from "./transport";
 
-export const CHECK_EVERY_MS = 3000;
+const CHECK_EVERY_MS = 3000;
 /** After this long, music that started by itself would startle. */
 export const WAIT_AT_MOST_MS = 3 * 60_000;
-const PROBE_TIMEOUT_MS = 8000;
 const SAME_PLACE_SEC = 2;
 
 /** How many checks a track gets, with the server up, before a new load. */
 const PATIENCE = { failed: 0, afterOutage: 1, opening: 5, buffering: 10 };
 
-type Answer = "served" | "refused" | "unreachable";
-
 const state = usePlayerStore.getState;
-
-function answerTo(error: unknown): Answer {
-  if (!(error instanceof ApiError)) throw error;
-  return error.status === null || error.status > 500
-    ? "unreachable"
-    : "refused";
-}
-
-async function probe(track: Track | undefined): Promise<Answer> {
-  const source = sourceOf(track);
-  if (!source) return "refused";
-  if (source.copy === "kept") return "served";
-  return api
-    .head(source.uri, { timeout: PROBE_TIMEOUT_MS })
-    .then(() => "served", answerTo);
-}
 
 function announceSkip(track: Track, reason: string): void {
   toast(`${numberedTitle(track)} ${reason}, so it was skipped.`, {
@@ -78,6 +57,8 @@ export class Recovery implements TransportObserver {
     this.condition = condition;
     const key = currentEntry(state().queue)?.key;
     if (key === undefined || state().phase !== "buffering") {
+      // Android can look stopped for a moment before it reports its error.
+      if (condition === "stopped") return this.endWait();
       if (state().phase === "paused") this.retried = null;
       this.skipsInARow = 0;
       this.abandoned = null;
@@ -101,18 +82,20 @@ export class Recovery implements TransportObserver {
   }
 
   /** AVQueuePlayer passes silently over every item that fails to load. */
-  onAbandoned(key: number, positionSec: number): void {
-    const first = (this.abandoned ??= { key, positionSec });
-    const track = this.trackOf(
-      state().queue.entries.find((e) => e.key === key),
-    );
-    void probe(track).then((answer) => {
+  onAbandoned(entry: QueueEntry, positionSec: number): void {
+    const first = (this.abandoned ??= { key: entry.key, positionSec });
+    const track = state().tracks[entry.trackId]!;
+    void diagnose(track.id).then((answer) => {
+      const back = jumpTo(state().queue, first.key);
+      if (state().phase === "paused") return;
       if (answer === "unreachable" && this.abandoned === first) {
         this.abandoned = null;
-        hold(jumpTo(state().queue, first.key), first.positionSec, true);
-      } else if (answer === "refused" && track) {
+        hold(back, first.positionSec, true);
+      } else if (answer === "renewed" && entry.key === first.key) {
+        load(back, first.positionSec, true);
+      } else if (answer === "refused") {
         announceSkip(track, "could not be played");
-        if (++this.skipsInARow >= state().queue.entries.length) pause();
+        if (++this.skipsInARow >= back.entries.length) pause();
       }
     });
   }
@@ -122,7 +105,7 @@ export class Recovery implements TransportObserver {
     if (!wait || wait.isChecking) return;
     clearTimeout(wait.timer);
     wait.isChecking = true;
-    void this.diagnose().then((answer) => {
+    void diagnose(currentTrack()!.id).then((answer) => {
       // The playlist may have recovered, or been paused, with no event.
       observe();
       wait.isChecking = false;
@@ -141,19 +124,7 @@ export class Recovery implements TransportObserver {
     this.wait = null;
   }
 
-  private trackOf(entry: QueueEntry | undefined): Track | undefined {
-    return entry && state().tracks[entry.trackId];
-  }
-
-  private async diagnose(): Promise<Answer> {
-    const track = currentTrack();
-    const answer = await probe(track);
-    if (answer !== "refused" || !track) return answer;
-    // Its address may have expired, or it may have been deleted.
-    return refreshTracks([track.id]).then(() => answer, answerTo);
-  }
-
-  private respond(wait: Wait, answer: Answer): void {
+  private respond(wait: Wait, answer: Diagnosis): void {
     if (Date.now() - wait.sinceMs > WAIT_AT_MOST_MS) {
       pause();
       toast("The connection was gone for a while, so playback is paused.");
@@ -162,7 +133,7 @@ export class Recovery implements TransportObserver {
       wait.checks = 0;
       this.retried = null;
       if (readPosition() === 0) this.skipToKept();
-    } else if (answer === "refused" || wait.checks++ >= this.patience(wait)) {
+    } else if (answer !== "served" || wait.checks++ >= this.patience(wait)) {
       wait.checks = 0;
       wait.sawOutage = false;
       this.retryOrSkip(wait.key, answer);
@@ -175,13 +146,14 @@ export class Recovery implements TransportObserver {
     return this.condition === "opening" ? PATIENCE.opening : PATIENCE.buffering;
   }
 
-  private retryOrSkip(key: number, answer: Answer): void {
+  private retryOrSkip(key: number, answer: Diagnosis): void {
     const positionSec = readPosition();
     const failedHereBefore =
       this.retried?.key === key &&
       Math.abs(this.retried.positionSec - positionSec) < SAME_PLACE_SEC;
     const isMerelySlow = answer === "served" && this.condition === "buffering";
-    if (failedHereBefore && !isMerelySlow) return this.skip();
+    if (failedHereBefore && !isMerelySlow && answer !== "renewed")
+      return this.skip();
     this.retried = { key, positionSec };
     load(state().queue, positionSec, true);
   }
@@ -201,7 +173,7 @@ export class Recovery implements TransportObserver {
   private skipToKept(): void {
     const { queue } = state();
     const kept = neighbours(queue, 1, queue.entries.length).find(
-      (entry) => sourceOf(this.trackOf(entry))?.copy === "kept",
+      (entry) => sourceOf(state().tracks[entry.trackId])?.copy === "kept",
     );
     if (!kept) return;
     announceSkip(currentTrack()!, `is not on this ${DEVICE_NOUN}`);

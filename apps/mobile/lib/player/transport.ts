@@ -7,7 +7,13 @@ import type { AudioPlaylist } from "./nativeAudio";
 import { lockScreenMetadata } from "./nowPlaying";
 import { estimatePosition, isAtEnd, sighting } from "./playhead";
 import { PlaylistMirror, type MirrorState } from "./playlistMirror";
-import { currentEntry, jumpTo, neighbours, type Queue } from "./queue";
+import {
+  currentEntry,
+  jumpTo,
+  neighbours,
+  type Queue,
+  type QueueEntry,
+} from "./queue";
 import { queueWindow, type QueueWindow } from "./queueWindow";
 import type { Condition } from "./reading";
 import { sourceOf } from "./sources";
@@ -19,7 +25,7 @@ export interface TransportObserver {
   /** The current entry's condition, each time it is looked at. */
   onCondition(condition: Condition): void;
   /** iOS left an entry that was not playing: a skip, or a silent failure. */
-  onAbandoned(key: number, positionSec: number): void;
+  onAbandoned(entry: QueueEntry, positionSec: number): void;
 }
 
 const mirror = new PlaylistMirror(observe);
@@ -155,7 +161,7 @@ function followMove(seen: MirrorState, fromSec: number, ranOut: boolean): void {
   if (wasStuck && (isIos ? isBack : condition === "failed")) mirror.play();
   mirror.setAhead(readWindow()?.ahead ?? []);
   if (isIos && wasStuck && !isBack && !ranOut) {
-    observer?.onAbandoned(currentEntry(queue)!.key, fromSec);
+    observer?.onAbandoned(currentEntry(queue)!, fromSec);
   }
   condition = seen.condition;
   last = sighting(startSec, false);

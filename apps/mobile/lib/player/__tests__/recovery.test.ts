@@ -1,0 +1,225 @@
+import { File } from "expo-file-system";
+
+import { useKeptFiles, useKeptVersions } from "@/stores/keptStore";
+import { usePlaybackSettings } from "@/stores/playbackSettings";
+import { dropVersion, seekTo, togglePlayback } from "../commands";
+import { keepVersion, releaseAllVersions, releaseVersion } from "../keep";
+import { cycleRepeat, skipForward } from "../queueCommands";
+import { WAIT_AT_MOST_MS } from "../recovery";
+import { versionTrack } from "../track";
+import {
+  expectPaused,
+  expectPlaying,
+  isIos,
+  lastToast,
+  order,
+  pass,
+  playAlbum,
+  player,
+  restart,
+  server,
+  setOnline,
+  version,
+} from "./support/listener";
+import { phone } from "./support/phone";
+
+const ALBUM = ["amber", "basalt", "cinder"];
+const SKIPPED = "v1 · basalt could not be played, so it was skipped.";
+
+async function loseNetworkAt(positionSec) {
+  await playAlbum(ALBUM);
+  seekTo(positionSec);
+  await pass(0.25);
+  await setOnline(false);
+}
+
+describe("a dropped network", () => {
+  test("shows as buffering, then resumes at the same position with the lock screen", async () => {
+    await loseNetworkAt(30);
+    await pass(45);
+    expect(player().phase).toBe("buffering");
+    expect(lastToast()).toBeUndefined();
+    await setOnline(true);
+    while (player().phase !== "playing") await pass(0.25);
+    await pass(0.5);
+    expectPlaying("amber");
+    expect(Math.abs(phone.playlist.time - 30.5)).toBeLessThan(1);
+    expect(phone.playlists.filter((one) => !one.isReleased)).toHaveLength(1);
+  });
+
+  test("between two tracks costs neither of them", async () => {
+    await playAlbum(ALBUM);
+    phone.isOnline = false;
+    phone.playlist.next();
+    await pass(20);
+    await setOnline(true);
+    await pass(5);
+    expectPlaying("basalt");
+  });
+
+  test("does not resume after a pause", async () => {
+    await loseNetworkAt(30);
+    await pass(5);
+    togglePlayback();
+    await setOnline(true);
+    await pass(20);
+    expectPaused();
+  });
+
+  test("does not startle after a long absence, and keeps the place", async () => {
+    await loseNetworkAt(30);
+    await pass(5);
+    jest.setSystemTime(Date.now() + WAIT_AT_MOST_MS);
+    await setOnline(true);
+    await pass(10);
+    expectPaused();
+    togglePlayback();
+    await pass(0.5);
+    while (player().phase !== "playing") await pass(0.25);
+    expect(Math.abs(phone.playlist.time - 30)).toBeLessThan(1);
+  });
+
+  if (!isIos) {
+    test("is mended in the background, where no timer runs", async () => {
+      await loseNetworkAt(30);
+      await pass(10, { timers: false });
+      await setOnline(true);
+      await pass(1, { timers: false });
+      expectPlaying("amber");
+    });
+  }
+});
+
+describe.each(isIos ? [true, false] : [false])(
+  "a track that cannot load (the system passes over it: %s)",
+  (passesOverFailures) => {
+    beforeEach(() => Object.assign(phone, { passesOverFailures }));
+
+    test("says so and is skipped", async () => {
+      phone.refused = ["/media/basalt"];
+      await playAlbum(ALBUM);
+      seekTo(59);
+      await pass(10);
+      expectPlaying("cinder");
+      expect(lastToast()).toBe(SKIPPED);
+    });
+
+    test("is skipped even though the server hands it out", async () => {
+      phone.undecodable = ["/media/basalt"];
+      await playAlbum(ALBUM);
+      seekTo(59);
+      await pass(45);
+      expectPlaying("cinder");
+      // Once iOS has passed over it, nothing tells it from the listener's skip.
+      expect(lastToast()).toBe(passesOverFailures ? undefined : SKIPPED);
+    });
+
+    test("ends in a pause when no track loads, even on repeat", async () => {
+      cycleRepeat();
+      phone.refused = ["/media/"];
+      await playAlbum(ALBUM);
+      await pass(30);
+      expectPaused();
+    });
+
+    test("plays once its expired address is renewed", async () => {
+      await playAlbum(ALBUM);
+      server.signature = "second";
+      phone.refused = ["first"];
+      skipForward();
+      await pass(10);
+      expectPlaying("basalt");
+    });
+
+    test("leaves the queue if it was deleted on another device", async () => {
+      await playAlbum(ALBUM);
+      server.versions.delete("basalt");
+      phone.refused = ["/media/basalt"];
+      skipForward();
+      await pass(10);
+      expectPlaying("cinder");
+      expect(order()).toEqual(["amber", "cinder"]);
+    });
+  },
+);
+
+test("Data saver changes the copy at the same position, where there is one", async () => {
+  version("basalt", { dataSaverUrl: null });
+  await playAlbum(ALBUM);
+  expect(player().copy).toBe("stream");
+  seekTo(30);
+  usePlaybackSettings.setState({ dataSaver: true });
+  await pass(1);
+  expect(phone.playlist).toMatchObject({
+    uri: expect.stringContaining("saver.m4a"),
+    time: expect.closeTo(30.7, 0),
+  });
+  expect(player().copy).toBe("dataSaver");
+  skipForward();
+  await pass(1);
+  expect(player().copy).toBe("stream");
+});
+
+describe("Keep on this phone", () => {
+  const keep = (id) =>
+    keepVersion(
+      versionTrack(
+        version(id, { project: { title: id, thumbnailUrl: `/art/${id}` } }),
+      ),
+    );
+  const keptFile = (id) => new File(useKeptFiles.getState().uris[id].audio);
+
+  test("plays after a restart with no network, artwork and all", async () => {
+    await keep("cinder");
+    await playAlbum(ALBUM);
+    seekTo(0);
+    togglePlayback();
+    await setOnline(false);
+    const offline = jest
+      .spyOn(File, "downloadFileAsync")
+      .mockRejectedValue(new Error("Offline"));
+    await restart();
+    togglePlayback();
+    await pass(2);
+    offline.mockRestore();
+    expectPlaying("cinder");
+    expect(phone.playlist.uri).toMatch(/^file:.*\.wav$/);
+    expect(new File(phone.lockScreen.metadata.artworkUrl).textSync()).toMatch(
+      /art\/cinder$/,
+    );
+    expect(lastToast()).toBe(
+      "v1 · amber is not on this phone, so it was skipped.",
+    );
+  });
+
+  test("counts the space, and clearing it hands the playing track back to the stream", async () => {
+    await keep("amber");
+    const file = keptFile("amber");
+    expect(useKeptVersions.getState().kept.amber.sizeBytes).toBeGreaterThan(
+      file.size,
+    );
+    await playAlbum(ALBUM);
+    await releaseAllVersions();
+    await pass(1);
+    expect(file.exists).toBe(false);
+    expectPlaying("amber");
+    expect(player().copy).toBe("stream");
+  });
+
+  test("keeps nothing of a cancelled, failed or deleted version", async () => {
+    const cancelled = keep("amber");
+    await releaseVersion("amber");
+    await cancelled;
+    jest
+      .spyOn(File, "downloadFileAsync")
+      .mockRejectedValueOnce(new Error("No space left"));
+    await expect(keep("basalt")).rejects.toThrow("No space left");
+    await keep("cinder");
+    const folder = keptFile("cinder").parentDirectory;
+    dropVersion("cinder");
+    await pass(0);
+    expect(useKeptVersions.getState().kept).toEqual({});
+    expect(useKeptFiles.getState()).toEqual({ uris: {}, progress: {} });
+    expect(folder.list()).toEqual([]);
+  });
+});

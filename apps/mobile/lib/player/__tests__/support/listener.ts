@@ -1,0 +1,161 @@
+import { Platform } from "react-native";
+import { Asset } from "expo-asset";
+import { File, Paths } from "expo-file-system";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import axios, { AxiosError } from "axios";
+
+import { api } from "@/lib/api/client";
+import { checkConnection } from "@/lib/api/connection";
+import { playVersionIds } from "@/lib/player/commands";
+import { startPlayer } from "@/lib/player/lifecycle";
+import { currentTrack, usePlayerStore } from "@/stores/playerStore";
+import { usePrompts } from "@/stores/prompts";
+import { saveSession } from "@/stores/session";
+import { widgetContent } from "@/widgets/widgetContent";
+import { phone, TRACK_SEC } from "./phone";
+
+export const SERVER = "https://mixes.test";
+export const PLACEHOLDER = "file:///mock/cache/placeholder.png";
+export const isIos = Platform.OS === "ios";
+const TICK_SEC = 0.25;
+
+export const server = { versions: new Map(), signature: "first" };
+
+/** Puts version `id` of a song of the same name on the server. */
+export function version(id, changes = {}) {
+  const made = {
+    id,
+    projectId: `project-${id}`,
+    number: 1,
+    label: "Mix 1",
+    stage: "Mix",
+    format: "wav",
+    durationSec: TRACK_SEC,
+    reference: null,
+    dataSaverUrl: `/media/${id}/saver.m4a`,
+    project: { title: id, artworkUrl: null, thumbnailUrl: null },
+    ...changes,
+  };
+  server.versions.set(id, made);
+  return signed(made);
+}
+
+function signed(stored) {
+  return { ...stored, audioUrl: `/media/${stored.id}/${server.signature}.wav` };
+}
+
+async function answer(config) {
+  const { url, params } = config;
+  if (!phone.isOnline) throw new AxiosError("Network Error", "", config);
+  if (phone.refused.some((part) => url.includes(part))) {
+    throw new AxiosError("Gone", "", config, null, { status: 410 });
+  }
+  const all = [...server.versions.values()].map(signed);
+  const items = params?.ids
+    ? all.filter(({ id }) => params.ids.split(",").includes(id))
+    : all.filter(({ projectId }) => url.includes(`/${projectId}/`)).reverse();
+  return { status: 200, data: { items, nextCursor: null }, config };
+}
+
+export async function settle() {
+  do {
+    phone.deliverEvents();
+    await jest.advanceTimersByTimeAsync(0);
+  } while (phone.events.length > 0);
+}
+
+/** Lets time pass. Without `timers`, as for an Android app in the background. */
+export async function pass(seconds, { timers = true } = {}) {
+  await settle();
+  for (let passed = 0; passed < seconds; passed += TICK_SEC) {
+    if (timers) await jest.advanceTimersByTimeAsync(TICK_SEC * 1000);
+    else jest.setSystemTime(Date.now() + TICK_SEC * 1000);
+    phone.run(TICK_SEC);
+    await settle();
+  }
+}
+
+export async function setOnline(isOnline) {
+  phone.isOnline = isOnline;
+  await checkConnection();
+}
+
+export async function signIn() {
+  const account = { userId: "robin", email: "robin@example.com", token: "t" };
+  saveSession({ serverUrl: SERVER, account });
+  usePlayerStore.setState({ ownArtistName: "Low Tide" });
+  await startPlayer();
+  await settle();
+}
+
+export function signOut() {
+  saveSession({ account: null });
+}
+
+/** All that is in memory goes; what was stored is read again. */
+export async function restart() {
+  await settle();
+  signOut();
+  await signIn();
+}
+
+export async function playAlbum(ids, options) {
+  for (const id of ids) if (!server.versions.has(id)) version(id);
+  playVersionIds(ids, options);
+  await pass(1);
+}
+
+export const player = () => usePlayerStore.getState();
+export const order = () => player().queue.entries.map(({ trackId }) => trackId);
+export const lastToast = () => usePrompts.getState().toast?.message;
+
+/** The speaker, the lock screen, the widget and the app all say the same. */
+export function expectPlaying(id) {
+  const { number, project } = server.versions.get(id);
+  const title = `v${number} · ${project.title}`;
+  expect({
+    sounding: phone.playlists
+      .filter((one) => one.playing)
+      .map(({ uri }) => uri),
+    lockScreen: phone.lockScreen?.metadata.title,
+    ownsLockScreen: phone.lockScreen?.owner === phone.playlist,
+    widget: widgetContent(),
+    app: [currentTrack()?.id, player().phase],
+  }).toEqual({
+    sounding: [expect.stringMatching(`/${id}[/.]`)],
+    lockScreen: title,
+    ownsLockScreen: true,
+    widget: expect.objectContaining({ title, state: "playing" }),
+    app: [id, "playing"],
+  });
+}
+
+export function expectPaused() {
+  expect([
+    phone.playlist?.playing ?? false,
+    player().phase,
+    widgetContent().state,
+  ]).toEqual([false, "paused", "paused"]);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ["queueMicrotask", "nextTick"] });
+  // Artwork and the queue's refresh warn when they find no network.
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  jest
+    .spyOn(Asset.prototype, "downloadAsync")
+    .mockResolvedValue({ localUri: PLACEHOLDER });
+  api.defaults.adapter = axios.defaults.adapter = answer;
+  Object.assign(server, { versions: new Map(), signature: "first" });
+  phone.reset();
+  usePrompts.setState({ toast: null });
+  new File(Paths.cache, "placeholder.png").writeSync("picture");
+  await AsyncStorage.clear();
+  await signIn();
+  await setOnline(true);
+});
+
+afterEach(() => {
+  signOut();
+  jest.clearAllTimers();
+});

@@ -1,0 +1,74 @@
+import { NativeModules } from "react-native";
+import { buildWidgetTree } from "react-native-android-widget/lib/commonjs/api/build-widget-tree";
+
+import {
+  expectPaused,
+  expectPlaying,
+  pass,
+  PLACEHOLDER,
+  playAlbum,
+  restart,
+  signOut,
+} from "@/lib/player/__tests__/support/listener";
+import { widgetTask } from "../widgetTask";
+
+const flatten = (node) => [
+  node.props,
+  ...(node.children ?? []).flatMap(flatten),
+];
+
+function onHomeScreen(tree = NativeModules.AndroidWidget.drawn) {
+  const all = (name) => flatten(tree).flatMap((props) => props[name] ?? []);
+  return {
+    lines: all("text"),
+    pictures: all("image").map(({ uri }) => uri),
+    taps: all("clickAction"),
+    link: tree.props.clickActionData.uri,
+  };
+}
+
+async function tap(clickAction) {
+  let drawn;
+  await widgetTask({ clickAction, renderWidget: (widget) => (drawn = widget) });
+  await pass(1);
+  return onHomeScreen(buildWidgetTree(drawn));
+}
+
+const IDLE = {
+  lines: ["Nothing playing", "Tap to choose a mix"],
+  pictures: [PLACEHOLDER],
+  taps: ["OPEN_URI"],
+  link: "mixver://player",
+};
+
+test("shows idle, playing and paused, and its buttons drive the player", async () => {
+  expect(onHomeScreen()).toEqual(IDLE);
+  await playAlbum(["amber", "basalt"]);
+  expect(onHomeScreen()).toEqual({
+    ...IDLE,
+    lines: ["v1 · amber", "Playing · Low Tide"],
+    taps: ["OPEN_URI", "PAUSE", "NEXT"],
+  });
+  await tap("NEXT");
+  expectPlaying("basalt");
+  await tap("PAUSE");
+  expectPaused();
+  expect(onHomeScreen()).toMatchObject({
+    lines: ["v1 · basalt", "Paused · Low Tide"],
+    taps: ["OPEN_URI", "PLAY", "NEXT"],
+  });
+  signOut();
+  await pass(0);
+  expect(onHomeScreen()).toEqual(IDLE);
+});
+
+test("says paused after the app was ended, and Play brings the queue back", async () => {
+  await playAlbum(["amber"]);
+  await restart();
+  expect((await tap(undefined)).lines).toEqual([
+    "v1 · amber",
+    "Paused · Low Tide",
+  ]);
+  await tap("PLAY");
+  expectPlaying("amber");
+});
