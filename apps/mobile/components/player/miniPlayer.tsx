@@ -30,12 +30,15 @@ function ProgressLine({ track }: { track: Track }): ReactElement {
 function Bar({ track }: { track: Track }): ReactElement {
   const isBuffering = usePlayerStore(({ phase }) => phase === "buffering");
   const artworkUrl = useTrackArtwork(track, "thumbnailUrl");
+  const detail = isBuffering
+    ? "Buffering…"
+    : dotted(track.artistName, track.label);
   return (
     <View role="region" aria-label="Now playing" className="bg-muted">
       <ProgressLine track={track} />
       <View className="flex-row items-center pr-2">
         <Touchable
-          aria-label={`Open the player: ${numberedTitle(track)}`}
+          aria-label={`Open the player: ${numberedTitle(track)} ${detail}`}
           onPress={() => router.navigate("/player")}
           className="flex-1 flex-row items-center gap-3 py-2 pl-4 pr-2"
         >
@@ -45,9 +48,7 @@ function Bar({ track }: { track: Track }): ReactElement {
               {numberedTitle(track)}
             </Text>
             <Text variant="small" tone="muted" numberOfLines={1}>
-              {isBuffering
-                ? "Buffering…"
-                : dotted(track.artistName, track.label)}
+              {detail}
             </Text>
           </View>
         </Touchable>

@@ -3,14 +3,14 @@ import { View } from "react-native";
 
 import type { Project } from "@mixver/contract/projects";
 
-import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/button";
 import { usePlayback } from "@/hooks/usePlayback";
 import {
   playAllVersions,
   playVersionIds,
   togglePlayback,
 } from "@/lib/player/commands";
-import { QueueButtons } from "./queueButtons";
+import { QueueButtons, QuietButton } from "./queueButtons";
 
 export function ProjectPlayActions({
   project: { id, currentVersionId },
@@ -21,29 +21,24 @@ export function ProjectPlayActions({
   if (!currentVersionId) return null;
   const isActive = playback === "playing" || playback === "buffering";
   return (
-    <View className="gap-2">
-      <View className="flex-row gap-2">
-        <Button
-          label={isActive ? "Pause" : "Play"}
-          icon={isActive ? "pause" : "play"}
-          className="min-w-28 grow"
-          onPress={() =>
-            playback === "idle"
-              ? playVersionIds([currentVersionId])
-              : togglePlayback()
-          }
-        />
-        <Button
-          label="Play all versions"
-          icon="layers"
-          variant="outline"
-          className="shrink grow"
-          onPress={() => playAllVersions(id)}
-        />
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        <QueueButtons versionId={currentVersionId} />
-      </View>
+    <View className="flex-row items-center">
+      <IconButton
+        label={isActive ? "Pause" : "Play"}
+        icon={isActive ? "pause" : "play"}
+        variant="primary"
+        className="mr-2 size-14"
+        onPress={() =>
+          playback === "idle"
+            ? playVersionIds([currentVersionId])
+            : togglePlayback()
+        }
+      />
+      <QuietButton
+        label="Play all versions"
+        icon="layers"
+        onPress={() => playAllVersions(id)}
+      />
+      <QueueButtons versionId={currentVersionId} />
     </View>
   );
 }

@@ -1,28 +1,44 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/ui/button";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import { addToQueue, playNext } from "@/lib/player/commands";
+
+/** A lesser action beside Play, light enough not to compete with it. */
+export function QuietButton({
+  label,
+  icon,
+  isOn = false,
+  ...props
+}: TouchableProps & {
+  label: string;
+  icon: IconName;
+  isOn?: boolean;
+}): ReactElement {
+  return (
+    <Touchable className="flex-1 items-center gap-1 px-1 py-1.5" {...props}>
+      <Icon name={icon} color={isOn ? "primary" : "text"} />
+      <Text variant="small" tone="muted" className="text-center text-xs">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function QueueButtons({
   versionId,
 }: {
   versionId: string;
 }): ReactElement {
-  const look = {
-    variant: "outline",
-    size: "small",
-    className: "grow",
-  } as const;
   return (
     <>
-      <Button
-        {...look}
+      <QuietButton
         label="Play next"
         icon="corner-down-right"
         onPress={() => playNext([versionId])}
       />
-      <Button
-        {...look}
+      <QuietButton
         label="Add to queue"
         icon="list"
         onPress={() => addToQueue([versionId])}

@@ -3,27 +3,20 @@ import { View } from "react-native";
 
 import type { Version } from "@mixver/contract/versions";
 
-import { Button } from "@/components/ui/button";
 import { useOnline } from "@/lib/api/connection";
 import { DEVICE_NOUN } from "@/lib/device/keptFiles";
 import { keepVersion, releaseVersion } from "@/lib/player/keep";
 import { versionTrack, type Track } from "@/lib/player/track";
 import { useKeptFiles, useKeptVersions } from "@/stores/keptStore";
-import { QueueButtons } from "./queueButtons";
+import { QueueButtons, QuietButton } from "./queueButtons";
 
 function KeepButton({ track }: { track: Track }): ReactElement {
   const isKept = useKeptVersions(({ kept }) => track.id in kept);
   const fraction = useKeptFiles(({ progress }) => progress[track.id]);
   const isOnline = useOnline();
-  const look = {
-    variant: "outline",
-    size: "small",
-    className: "grow",
-  } as const;
   if (!isKept && fraction === undefined) {
     return (
-      <Button
-        {...look}
+      <QuietButton
         label={`Keep on this ${DEVICE_NOUN}`}
         icon="arrow-down-circle"
         disabled={!isOnline}
@@ -32,13 +25,13 @@ function KeepButton({ track }: { track: Track }): ReactElement {
     );
   }
   return (
-    <Button
-      {...look}
+    <QuietButton
       label={
         isKept
           ? `Remove from this ${DEVICE_NOUN}`
           : `Keeping ${Math.round((fraction ?? 0) * 100)}% · Cancel`
       }
+      isOn
       icon={isKept ? "check-circle" : "x-circle"}
       onPress={() => releaseVersion(track.id)}
     />
@@ -53,7 +46,7 @@ export function VersionPlayActions({
   const track = versionTrack(version);
   return (
     track && (
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row">
         <QueueButtons versionId={track.id} />
         <KeepButton track={track} />
       </View>

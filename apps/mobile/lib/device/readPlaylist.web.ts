@@ -8,12 +8,22 @@ function conditionOf(media: HTMLAudioElement): Condition {
   return media.readyState < media.HAVE_FUTURE_DATA ? "buffering" : "ready";
 }
 
+const failedWhilePlaying = new WeakSet<HTMLAudioElement>();
+
+/** An element that failed before its turn stays paused though nobody paused it. */
+function isPlaying(media: HTMLAudioElement): boolean | null {
+  if (media.ended) return null;
+  if (!media.error) return !media.paused;
+  if (!media.paused) failedWhilePlaying.add(media);
+  return media.paused && failedWhilePlaying.has(media) ? false : null;
+}
+
 export function readPlaylist(playlist: AudioPlaylist): Reading {
   const media = mediaElementOf(playlist);
   return {
     index: playlist.currentIndex,
     positionSec: playlist.currentTime,
     condition: media ? conditionOf(media) : "stopped",
-    playing: !media || media.error || media.ended ? null : !media.paused,
+    playing: media && isPlaying(media),
   };
 }

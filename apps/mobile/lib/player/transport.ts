@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 
+import { holdControls } from "@/lib/device/holdControls";
 import { currentTrack, usePlayerStore } from "@/stores/playerStore";
 import { usePositionStore } from "@/stores/positionStore";
 import { positionAfterSkip, queueVolume } from "./matchedVersions";
@@ -63,6 +64,9 @@ function publish(
   if (phase !== state().phase || copy !== state().copy) {
     usePlayerStore.setState({ phase, copy });
   }
+  holdControls(
+    mirror.playlist ? (seen.wantsToPlay ? "playing" : "paused") : "none",
+  );
   observer?.onCondition(condition);
 }
 
