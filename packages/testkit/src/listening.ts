@@ -7,6 +7,7 @@ import { synthesizeWav } from "./wav";
 
 export interface Heard {
   src: string;
+  durationSec: number;
   positionSec: number;
   volume: number;
 }
@@ -35,12 +36,20 @@ export function heardOn(page: Page): Promise<Heard[]> {
   return page.evaluate(() =>
     (globalThis as unknown as WatchedPage).audioElements
       .filter((one) => !one.paused && !one.muted && one.readyState > 2)
-      .map(({ src, currentTime, volume }) => ({
+      .map(({ src, duration, currentTime, volume }) => ({
         src,
+        durationSec: duration,
         positionSec: currentTime,
         volume,
       })),
   );
+}
+
+/** Matches a position that has run on from `sec`, however slow the machine. */
+export function shortlyAfter(sec: number): {
+  asymmetricMatch(value: number): boolean;
+} {
+  return { asymmetricMatch: (value) => value >= sec - 0.5 && value < sec + 29 };
 }
 
 /** A small file that is long enough for a browser to give it media controls. */
@@ -48,15 +57,16 @@ export function longClip({ seconds = 120, amplitude = 0.25 } = {}): Buffer {
   return synthesizeWav({ seconds, amplitude, sampleRate: 8000, channels: 1 });
 }
 
-/** A project with one version for each title. */
+/** A project with one version for each title. Their lengths tell them apart. */
 export async function uploadSongs(
   account: ApiClient,
   titles: string[],
-  file = longClip(),
+  firstSeconds = 120,
 ): Promise<Version[]> {
   const versions: Version[] = [];
   for (const title of titles) {
     const project = await account.createProject(title);
+    const file = longClip({ seconds: firstSeconds + versions.length });
     versions.push(await account.upload(project.id, file));
   }
   return versions;
