@@ -1,0 +1,30 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import type { Version } from "@mixver/contract/versions";
+import { signUp } from "@mixver/testkit/client";
+import { runMixver, startServerProcess } from "@mixver/testkit/serverProcess";
+
+import { sha256, shortWav } from "../../services/versions/__tests__/support";
+
+/** Where on disk a version's original is, found by its bytes. */
+export function pathOf(dataDir: string, version: Version) {
+  return readdirSync(join(dataDir, "media"), { recursive: true, encoding: "utf8" })
+    .filter((name) => name.endsWith("original.wav"))
+    .map((name) => join(dataDir, "media", name))
+    .find((path) => sha256(readFileSync(path)) === version.sha256)!;
+}
+
+export function mixver(DATA_DIR: string, ...args: string[]) {
+  return runMixver(args, { env: { DATA_DIR } });
+}
+
+/** A running server with one project of three versions. */
+export async function startLibrary() {
+  const server = await startServerProcess();
+  const me = await signUp(server.url);
+  const project = await me.createProject("Night Drive");
+  const take = (number: number) => me.upload(project.id, shortWav(200 + number), `take ${number}.wav`);
+  const versions = [await take(1), await take(2), await take(3)] as const;
+  return { server, me, project, take, versions };
+}

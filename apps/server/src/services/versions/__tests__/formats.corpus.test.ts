@@ -1,0 +1,64 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+
+import type { Account } from "@mixver/testkit/client";
+import { CHECKOUT } from "@mixver/testkit/serverProcess";
+
+import { TestServer } from "../../../__tests__/harness";
+import { createDecoder } from "../../../adapters/decoder/createDecoder";
+import { downloadHash, skipEncoding } from "./support";
+
+const CORPUS = join(CHECKOUT, "../shared/audio");
+const [columns, ...rows] = readFileSync(join(CORPUS, "MANIFEST.tsv"), "utf8")
+  .trim()
+  .split("\n")
+  .map((line) => line.split("\t"));
+const manifest = rows.map((row) =>
+  Object.fromEntries(columns!.map((column, index) => [column, row[index]!])),
+);
+
+describe.each(["ffmpeg", "wasm"] as const)("through the API on %s", (engine) => {
+  let server: TestServer;
+  let me: Account;
+  let projectId: string;
+
+  beforeAll(async () => {
+    const decoder = await createDecoder({ engine });
+    server = await new TestServer({ adapters: { decoder } }).start();
+    skipEncoding(server.ctx);
+    me = await server.signUp();
+    projectId = (await me.createProject()).id;
+  });
+  afterAll(() => server.stop());
+
+  it.each(manifest)("$file", async (row) => {
+    const name = row.file!;
+    const version = await me.upload(projectId, readFileSync(join(CORPUS, name)), name);
+    expect(await downloadHash(me, version)).toBe(row.sha256);
+    if (name.startsWith("reject-")) {
+      expect(version.uploadStatus).toBe("failed");
+      expect(version.failureReason).toMatch(/^[A-Z].{20,}\.$/);
+      expect(version.failureReason).not.toMatch(/server|ffmpeg/);
+      return;
+    }
+    const [container, codec] = row.container_codec!.split("/");
+    expect(version).toMatchObject({
+      uploadStatus: "ready",
+      sha256: row.sha256,
+      format: container === "mp4" ? "m4a" : container,
+      sampleRate: Number(row.sample_rate),
+      channels: Number(row.channels),
+    });
+    expect(Math.abs(version.durationSec! - Number(row.duration_s))).toBeLessThan(0.06);
+    expect(version.reference?.integratedLufs).toEqual(
+      row.integrated_lufs === "-inf" ? null : expect.closeTo(Number(row.integrated_lufs), 1),
+    );
+
+    const { status, headers } = await me.send("HEAD", version.audioUrl!);
+    expect(status).toBe(200);
+    if (container === "aiff" || codec === "alac" || codec === "flac") {
+      expect(headers.get("content-type")).toBe("audio/wav");
+    }
+  });
+});

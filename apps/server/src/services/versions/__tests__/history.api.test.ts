@@ -1,0 +1,245 @@
+import { beforeEach, describe, expect, it } from "vitest";
+
+import type { Page } from "@mixver/contract/common";
+import type { Project } from "@mixver/contract/projects";
+import type {
+  HomeSummary,
+  Version,
+  VersionPage,
+} from "@mixver/contract/versions";
+import type { Account } from "@mixver/testkit/client";
+
+import { useTestServer } from "../../../__tests__/harness";
+import { folderOf } from "../mediaKeys";
+import {
+  currentNumber,
+  downloadHash,
+  originalKeyOf,
+  outcome,
+  PART,
+  reread,
+  sha256,
+  shortWav,
+  skipEncoding,
+  wavOfParts,
+} from "./support";
+
+const server = useTestServer();
+const wav = shortWav();
+let me: Account;
+let projectId: string;
+
+beforeEach(async () => {
+  skipEncoding(server.ctx);
+  me = await server.signUp();
+  projectId = (await me.createProject()).id;
+});
+
+const upload = (file = wav, name?: string) => me.upload(projectId, file, name);
+const current = () => currentNumber(me, projectId);
+const choose = ({ id }: Version) =>
+  outcome(me, "PATCH", `/projects/${projectId}`, { currentVersionId: id });
+const list = (query = "") =>
+  me.get<VersionPage>(`/projects/${projectId}/versions${query}`);
+
+async function destroy({ id }: Version) {
+  await me.delete(`/versions/${id}`);
+  await me.delete(`/versions/${id}?forever=true`);
+}
+
+describe("the current version", () => {
+  it("stays, and plays, while the next is stalled at 40%", async () => {
+    await upload();
+    await upload();
+    const third = await upload();
+    const file = wavOfParts(3);
+    const fourth = await me.startUpload(projectId, Buffer.alloc(2.5 * PART));
+    await me.sendPart(fourth.id, file, 1, PART);
+    await server.jobsDone();
+    expect(await current()).toBe(3);
+    expect(sha256(await me.get(third.audioUrl!))).toBe(sha256(wav));
+    expect(await choose(fourth)).toBe("409 not_ready");
+  });
+
+  it("stays when an earlier number finishes later, or is played", async () => {
+    const slow = await me.startUpload(projectId, wav);
+    await upload();
+    await me.get((await me.finishUpload(slow.id, wav)).audioUrl!);
+    expect(await current()).toBe(2);
+  });
+
+  it("stays when chosen by hand during an upload, but not before one", async () => {
+    const first = await upload();
+    await upload();
+    const third = await me.startUpload(projectId, wav);
+    await choose(first);
+    await me.finishUpload(third.id, wav);
+    expect(await current()).toBe(1);
+    await upload();
+    expect(await current()).toBe(4);
+  });
+
+  it("cannot be a deleted version, or another project's", async () => {
+    const first = await upload();
+    await me.delete(`/versions/${first.id}`);
+    const foreign = await me.upload((await me.createProject()).id, wav);
+    expect([await choose(first), await choose(foreign)]).toEqual([
+      "404 not_found",
+      "404 not_found",
+    ]);
+    expect(await current()).toBeNull();
+  });
+});
+
+describe("deleting", () => {
+  it("keeps all for Restore but the links, and never reuses the number", async () => {
+    await upload();
+    const second = await upload();
+    const path = `/versions/${second.id}`;
+    await me.patch(path, { notes: "keep me" });
+    const link = await me.post<{ id: string }>(`${path}/links`);
+    await server.nobody.post(`/share/${link.id}/comments`, {
+      authorName: "Sam",
+      timeSec: 0,
+      text: "Nice",
+    });
+    expect(await outcome(me, "DELETE", `${path}?forever=true`)).toBe(
+      "409 not_deleted",
+    );
+
+    await me.delete(path);
+    expect(await current()).toBe(1);
+    expect((await me.send("GET", second.audioUrl!)).status).toBe(404);
+    expect((await list("?deleted=true")).items).toMatchObject([
+      { number: 2, audioUrl: null },
+    ]);
+
+    const restored = await me.post<Version>(`${path}/restore`);
+    expect(restored).toMatchObject({
+      number: 2,
+      notes: "keep me",
+      commentCount: 1,
+      deletedAt: null,
+    });
+    expect(sha256(await me.get(restored.audioUrl!))).toBe(sha256(wav));
+    expect((await server.nobody.send("GET", `/share/${link.id}`)).status).toBe(
+      410,
+    );
+    expect(await current()).toBe(1);
+
+    await destroy(second);
+    const comments = await server.ctx.db
+      .selectFrom("comments")
+      .selectAll()
+      .where("versionId", "=", second.id)
+      .execute();
+    expect(comments).toEqual([]);
+    expect((await upload()).number).toBe(3);
+  });
+
+  it("leaves v1 whole when its twin v2 is destroyed", async () => {
+    const [first, second] = [await upload(), await upload()];
+    expect([first.sameAudioAs, second.sameAudioAs]).toEqual([null, 1]);
+    const key = await originalKeyOf(server.ctx, second);
+    await destroy(second);
+    await server.jobsDone();
+    expect((await server.mediaKeys()).join()).not.toContain(folderOf(key));
+    expect((await me.send("GET", second.downloadUrl!)).status).toBe(404);
+    expect(await downloadHash(me, first)).toBe(sha256(wav));
+  });
+});
+
+describe("reading", () => {
+  it("explains every gap once, and compares across pages", async () => {
+    await destroy(await upload());
+    await upload();
+    await me.delete(`/versions/${(await upload()).id}`);
+    await upload(Buffer.alloc(0));
+    await upload();
+    await me.post(
+      `/versions/${(await me.startUpload(projectId, wav)).id}/discard`,
+    );
+
+    const seen = [];
+    for (let cursor: string | null = ""; cursor !== null;) {
+      const page = await list(`?limit=1${cursor && `&cursor=${cursor}`}`);
+      seen.push([
+        ...page.items.map(
+          ({ number, previous }) => `v${number} after ${previous?.number}`,
+        ),
+        ...page.gaps.map(({ number, reason }) => `${number} ${reason}`),
+      ]);
+      cursor = page.nextCursor;
+    }
+    expect(seen).toEqual([
+      ["v5 after 2", "6 discarded"],
+      ["v4 after 2"],
+      ["v2 after undefined", "3 deleted", "1 destroyed"],
+    ]);
+  });
+
+  it("gives a batch in order, without deleted, unknown or foreign ids", async () => {
+    const [first, second, third] = [
+      await upload(),
+      await upload(),
+      await upload(),
+    ];
+    const other = await server.signUp();
+    const foreign = await other.upload((await other.createProject()).id, wav);
+    await me.delete(`/versions/${second.id}`);
+    const ids = [third.id, second.id, foreign.id, "x".repeat(20), first.id];
+    const { items } = await me.get<Page<Version>>(`/versions?ids=${ids}`);
+    expect(items.map(({ number }) => number)).toEqual([3, 1]);
+    const many = (count: number) =>
+      outcome(me, "GET", `/versions?ids=${Array(count).fill(first.id)}`);
+    expect([await many(0), await many(100), await many(101)]).toEqual([
+      "200",
+      "200",
+      "400 invalid",
+    ]);
+  });
+
+  it("counts projects on Home by their current version", async () => {
+    const home = () => me.get<HomeSummary>("/home");
+    expect(await home()).toEqual({
+      projectCount: 1,
+      versionCount: 0,
+      mixing: 0,
+      mastered: 0,
+      recentUploads: [],
+    });
+    const [first, second] = [await upload(), await upload()];
+    await me.startUpload((await me.createProject("Waiting")).id, wav);
+    expect(await home()).toMatchObject({
+      projectCount: 2,
+      mixing: 1,
+      mastered: 0,
+    });
+    await me.patch(`/versions/${second.id}`, { stage: "Master" });
+    expect(await home()).toMatchObject({ mixing: 0, mastered: 1 });
+    await me.patch(`/versions/${second.id}`, { stage: "Released" });
+    expect(await home()).toMatchObject({ mixing: 0, mastered: 0 });
+    await choose(first);
+    await me.delete(`/versions/${second.id}`);
+    const { mixing, recentUploads } = await home();
+    expect(mixing).toBe(1);
+    expect(recentUploads.map(({ project }) => project.title).sort()).toEqual([
+      "Night Drive",
+      "Waiting",
+    ]);
+  });
+
+  it("finds a project by a version's label or file name", async () => {
+    const version = await upload(wav, "Sóng_v3 (VOX up).wav");
+    await me.patch(`/versions/${version.id}`, { label: "Café master" });
+    const hits = async (q: string) =>
+      (await me.get<Page<Project>>(`/projects?q=${encodeURIComponent(q)}`))
+        .items.length;
+    expect([
+      await hits("cafe"),
+      await hits("song_v3 (vox"),
+      await hits("radio"),
+    ]).toEqual([1, 1, 0]);
+    expect((await reread(me, version)).label).toBe("Café master");
+  });
+});
