@@ -6,9 +6,20 @@ import { afterAll, expect, it, onTestFinished } from "vitest";
 import type { Project } from "@mixver/contract/projects";
 import type { VersionPage } from "@mixver/contract/versions";
 import { ApiClient } from "@mixver/testkit/client";
-import { removeScratchFolders, scratchFolder, startServerProcess } from "@mixver/testkit/serverProcess";
+import {
+  removeScratchFolders,
+  scratchFolder,
+  startServerProcess,
+} from "@mixver/testkit/serverProcess";
 
-import { downloadHash, PART, reread, sha256, shortWav, wavOfParts } from "../../services/versions/__tests__/support";
+import {
+  downloadHash,
+  PART,
+  reread,
+  sha256,
+  shortWav,
+  wavOfParts,
+} from "../../services/versions/__tests__/support";
 import { mixver, pathOf, startLibrary } from "./library";
 
 afterAll(removeScratchFolders);
@@ -23,8 +34,14 @@ async function setUp() {
 
 it("makes an incremental copy of a busy library, which works as a DATA_DIR", async () => {
   const { me, project, take, versions, dir, backup } = await setUp();
-  const picture = sharp({ create: { width: 64, height: 64, channels: 3, background: "red" } });
-  const { artworkUrl } = await me.call<Project>("PUT", `/projects/${project.id}/artwork`, await picture.png().toBuffer());
+  const picture = sharp({
+    create: { width: 64, height: 64, channels: 3, background: "red" },
+  });
+  const { artworkUrl } = await me.call<Project>(
+    "PUT",
+    `/projects/${project.id}/artwork`,
+    await picture.png().toBuffer(),
+  );
   const large = wavOfParts(2);
   const unfinished = await me.startUpload(project.id, large);
   await me.sendPart(unfinished.id, large, 2, PART);
@@ -54,10 +71,19 @@ it("makes an incremental copy of a busy library, which works as a DATA_DIR", asy
   expect(await there.get(artworkUrl!)).toEqual(await me.get(artworkUrl!));
   expect((await reread(there, unfinished)).failureReason).toMatch(/backup/);
   await there.post(`/versions/${unfinished.id}/retry`);
-  expect((await there.finishUpload(unfinished.id, large)).sha256).toBe(sha256(large));
-  const { items } = await me.get<VersionPage>(`/projects/${project.id}/versions`);
-  expect(items.find(({ id }) => id === unfinished.id)?.uploadStatus).toBe("uploading");
-  expect(await backup()).toMatchObject({ code: 1, output: expect.stringContaining("A server is running") });
+  expect((await there.finishUpload(unfinished.id, large)).sha256).toBe(
+    sha256(large),
+  );
+  const { items } = await me.get<VersionPage>(
+    `/projects/${project.id}/versions`,
+  );
+  expect(items.find(({ id }) => id === unfinished.id)?.uploadStatus).toBe(
+    "uploading",
+  );
+  expect(await backup()).toMatchObject({
+    code: 1,
+    output: expect.stringContaining("A server is running"),
+  });
 });
 
 it("never lets damage or a deletion cost the backup what it has", async () => {
@@ -70,7 +96,9 @@ it("never lets damage or a deletion cost the backup what it has", async () => {
   writeFileSync(pathOf(server.dataDir, await take(4)), shortWav(999));
   await me.delete(`/versions/${destroyed.id}`);
   await me.delete(`/versions/${destroyed.id}?forever=true`);
-  expect((await mixver(dir, "verify")).output).toContain("DAMAGED: Night Drive v3");
+  expect((await mixver(dir, "verify")).output).toContain(
+    "DAMAGED: Night Drive v3",
+  );
 
   const { code, output } = await backup();
   expect(code).toBe(1);
@@ -78,7 +106,9 @@ it("never lets damage or a deletion cost the backup what it has", async () => {
   expect(readFileSync(pathOf(dir, rotten))).toEqual(goodBytes);
   expect(pathOf(dir, destroyed)).toBeDefined();
   expect(pathOf(dir, rottenInBackup)).toBeDefined();
-  expect(readdirSync(dir).filter((name) => name.startsWith("mixver.db.before-"))).toHaveLength(1);
+  expect(
+    readdirSync(dir).filter((name) => name.startsWith("mixver.db.before-")),
+  ).toHaveLength(1);
 
   expect(await backup(join(server.dataDir, "copy"))).toMatchObject({
     code: 1,

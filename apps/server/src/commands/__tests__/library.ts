@@ -9,7 +9,10 @@ import { sha256, shortWav } from "../../services/versions/__tests__/support";
 
 /** Where on disk a version's original is, found by its bytes. */
 export function pathOf(dataDir: string, version: Version) {
-  return readdirSync(join(dataDir, "media"), { recursive: true, encoding: "utf8" })
+  return readdirSync(join(dataDir, "media"), {
+    recursive: true,
+    encoding: "utf8",
+  })
     .filter((name) => name.endsWith("original.wav"))
     .map((name) => join(dataDir, "media", name))
     .find((path) => sha256(readFileSync(path)) === version.sha256)!;
@@ -24,7 +27,8 @@ export async function startLibrary() {
   const server = await startServerProcess();
   const me = await signUp(server.url);
   const project = await me.createProject("Night Drive");
-  const take = (number: number) => me.upload(project.id, shortWav(200 + number), `take ${number}.wav`);
+  const take = (number: number) =>
+    me.upload(project.id, shortWav(200 + number), `take ${number}.wav`);
   const versions = [await take(1), await take(2), await take(3)] as const;
   return { server, me, project, take, versions };
 }

@@ -1,5 +1,6 @@
 import type { Context } from "../../context";
 import { AppError } from "../../errors";
+import { deletePost } from "../../repos/feedPosts";
 import { revokeVersionLinks } from "../../repos/links";
 import type { VersionRow } from "../../repos/tables/versions";
 import { retireVersion, updateVersion } from "../../repos/versions";
@@ -27,6 +28,7 @@ export function deleteVersion(
     if (version.deletedAt) return;
     await updateVersion(tx.db, id, { deletedAt: tx.clock.iso() });
     await revokeVersionLinks(tx.db, id, tx.clock.iso());
+    await deletePost(tx.db, { versionId: id });
     await fillCurrentVacancy(tx, version);
     tx.events.emit("version:deleted", { versionId: id });
   });

@@ -3,7 +3,12 @@ import { join } from "node:path";
 import { afterAll, expect, it } from "vitest";
 
 import { signUp } from "@mixver/testkit/client";
-import { MIXVER, removeScratchFolders, scratchFolder, startServerProcess } from "@mixver/testkit/serverProcess";
+import {
+  MIXVER,
+  removeScratchFolders,
+  scratchFolder,
+  startServerProcess,
+} from "@mixver/testkit/serverProcess";
 
 import { shortWav } from "./support";
 
@@ -31,7 +36,9 @@ function stepsIn(trace: string) {
       begun.set(thread, text.replace(" <unfinished ...>", ""));
       return [];
     }
-    const call = text.replace(/^<\.\.\. \w+ resumed>/, () => begun.get(thread)!);
+    const call = text.replace(/^<\.\.\. \w+ resumed>/, () =>
+      begun.get(thread)!,
+    );
     return STEPS.find(([, pattern]) => pattern.test(call))?.[0] ?? [];
   });
 }
@@ -39,7 +46,15 @@ function stepsIn(trace: string) {
 it("syncs the file, its folder and the database before it acknowledges", async () => {
   const tracePath = join(scratchFolder(), "trace");
   const server = await startServerProcess({
-    command: ["strace", "-f", "-y", "-s2000", `-o${tracePath}`, `-etrace=${CALLS}`, ...MIXVER],
+    command: [
+      "strace",
+      "-f",
+      "-y",
+      "-s2000",
+      `-o${tracePath}`,
+      `-etrace=${CALLS}`,
+      ...MIXVER,
+    ],
   });
   try {
     const me = await signUp(server.url);
@@ -54,7 +69,9 @@ it("syncs the file, its folder and the database before it acknowledges", async (
   const before = (answer: string) => steps.slice(0, steps.indexOf(answer));
   expect(steps).toMatch(/answer created.*answer stored.*answer ready/);
   expect(before("answer created")).toMatch(/sync folder.*sync database/);
-  expect(before("answer stored")).toMatch(/write file, (sync database, )*sync file.*sync database/);
+  expect(before("answer stored")).toMatch(
+    /write file, (sync database, )*sync file.*sync database/,
+  );
   expect(before("answer ready")).toMatch(/rename.*sync folder.*sync database/);
   expect(steps).not.toMatch(/(answer stored|rename).*write file/);
 });
