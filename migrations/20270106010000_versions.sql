@@ -40,6 +40,7 @@ CREATE TABLE versions (
 CREATE INDEX versions_by_owner ON versions (owner_id, created_at, id);
 CREATE INDEX versions_by_checksum ON versions (project_id, sha256, number);
 CREATE INDEX versions_by_verification ON versions (verified_at);
+CREATE INDEX projects_by_current ON projects (owner_id, current_version_id);
 
 CREATE TABLE waveforms (
   version_id text PRIMARY KEY REFERENCES versions (id) ON DELETE CASCADE,

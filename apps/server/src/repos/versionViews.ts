@@ -1,5 +1,5 @@
 import type { Page } from "@mixver/contract/common";
-import type { Gap, Stage } from "@mixver/contract/versions";
+import type { Gap, HomeSummary } from "@mixver/contract/versions";
 
 import { keyPage } from "./paging";
 import type { Db } from "./schema";
@@ -142,16 +142,19 @@ export async function listGaps(
   ].sort((a, b) => b.number - a.number);
 }
 
-/** Projects by their current version's stage; null where there is none. */
-export function countProjectsByStage(
+/** All of an account's projects, and those whose current version is at a stage. */
+export function countProjects(
   db: Db,
   ownerId: string,
-): Promise<{ stage: Stage | null; count: number }[]> {
+): Promise<Pick<HomeSummary, "projectCount" | "mixing" | "mastered">> {
   return db
     .selectFrom("projects")
     .leftJoin("versions", "versions.id", "projects.currentVersionId")
-    .select((eb) => ["versions.stage", eb.fn.countAll<number>().as("count")])
+    .select(({ fn }) => [
+      fn.countAll<number>().as("projectCount"),
+      fn.countAll<number>().filterWhere("stage", "=", "Mix").as("mixing"),
+      fn.countAll<number>().filterWhere("stage", "=", "Master").as("mastered"),
+    ])
     .where("projects.ownerId", "=", ownerId)
-    .groupBy("versions.stage")
-    .execute();
+    .executeTakeFirstOrThrow();
 }

@@ -58,8 +58,7 @@ export async function copyOtherFiles(
 ): Promise<number> {
   let copied = 0;
   for await (const key of ctx.media.list()) {
-    const isWanted = !isDerivedKey(key) && !key.endsWith(".partial");
-    if (!isWanted || (await target.size(key)) !== null) continue;
+    if (isDerivedKey(key) || (await target.size(key)) !== null) continue;
     if (await copyFile(ctx, target, key)) copied++;
   }
   return copied;

@@ -3,7 +3,6 @@ import {
   VERSION_LIMITS,
   type Gap,
   type HomeSummary,
-  type Stage,
   type Version,
   type VersionPage,
 } from "@mixver/contract/versions";
@@ -12,7 +11,7 @@ import type { Caller, Context } from "../../context";
 import { found } from "../../errors";
 import { countRows } from "../../repos/counts";
 import {
-  countProjectsByStage,
+  countProjects,
   findViews,
   listGaps,
   numberAbove,
@@ -78,17 +77,12 @@ export async function homeSummary(
   ctx: Context,
   caller: Caller,
 ): Promise<HomeSummary> {
-  const stages = await countProjectsByStage(ctx.db, caller.userId);
-  const countAt = (wanted: Stage): number =>
-    stages.find(({ stage }) => stage === wanted)?.count ?? 0;
   const recent = await recentViews(ctx.db, caller.userId, RECENT_UPLOADS);
   return {
-    projectCount: stages.reduce((sum, { count }) => sum + count, 0),
+    ...(await countProjects(ctx.db, caller.userId)),
     versionCount: await countRows(ctx.db, "versions", {
       ownerId: caller.userId,
     }),
-    mixing: countAt("Mix"),
-    mastered: countAt("Master"),
     recentUploads: await presentVersions(ctx, caller, recent),
   };
 }
