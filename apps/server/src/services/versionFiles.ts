@@ -1,3 +1,5 @@
+import { downloadName } from "@mixver/contract/fileNames";
+
 import type { Context } from "../context";
 import { AppError, found } from "../errors";
 import type { VersionRow } from "../repos/tables/versions";
@@ -5,7 +7,6 @@ import { findVersion } from "../repos/versions";
 import type { Grant, MediaFile, ServedFile } from "./mediaUrls";
 import { derivedFile } from "./versions/derivedFiles";
 import { streamExport } from "./versions/export";
-import { downloadName } from "./versions/fileNames";
 import { originalFile, type StoredFile } from "./versions/originalFile";
 
 function audioFile(

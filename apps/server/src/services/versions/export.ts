@@ -1,6 +1,7 @@
 import { PassThrough, Readable } from "node:stream";
 import { ZipFile } from "yazl";
 
+import { portableName } from "@mixver/contract/fileNames";
 import type { ProjectExport } from "@mixver/contract/versions";
 
 import type { Caller, Context } from "../../context";
@@ -12,7 +13,6 @@ import { listAllVersions } from "../../repos/versions";
 import { mediaUrl, sessionGrant, type ServedFile } from "../mediaUrls";
 import { ownedProject } from "../projects";
 import { exportNotes, type ExportedVersion } from "./exportNotes";
-import { portableName } from "./fileNames";
 
 function zipName(project: ProjectRow): string {
   return portableName(`${project.title}.zip`);

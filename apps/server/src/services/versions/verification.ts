@@ -1,3 +1,5 @@
+import { downloadName } from "@mixver/contract/fileNames";
+
 import type { Context } from "../../context";
 import { errorCode } from "../../errors";
 import {
@@ -9,7 +11,6 @@ import {
 } from "../../repos/originals";
 import { sha256Of } from "./checksums";
 import { daysAgo } from "./daysAgo";
-import { downloadName } from "./fileNames";
 
 /** "unreadable" says nothing about the file: the store did not answer. */
 export type Condition = "intact" | "damaged" | "missing" | "unreadable";

@@ -13,7 +13,8 @@ export function portableName(fileName: string): string {
   const name = downloadName(fileName).replace(NOT_ON_WINDOWS, "_");
   const dot = name.lastIndexOf(".");
   const extension = name.slice(dot);
-  const room = new Uint8Array(MAX_NAME_BYTES - Buffer.byteLength(extension));
-  const { read } = new TextEncoder().encodeInto(name.slice(0, dot), room);
+  const utf8 = new TextEncoder();
+  const room = new Uint8Array(MAX_NAME_BYTES - utf8.encode(extension).length);
+  const { read } = utf8.encodeInto(name.slice(0, dot), room);
   return name.slice(0, read) + extension;
 }
