@@ -1,3 +1,9 @@
+// Node, browsers and Hermes all have it; the language's own types do not.
+declare const TextEncoder: new () => {
+  encode(text: string): Uint8Array;
+  encodeInto(text: string, target: Uint8Array): { read: number };
+};
+
 /** Path separators, line breaks, control and text-direction characters. */
 const HARMFUL = /[/\\\p{Cc}\p{Zl}\p{Zp}\u202a-\u202e\u2066-\u2069]/gu;
 const NOT_ON_WINDOWS = /[:*?"<>|]/g;
