@@ -1,9 +1,11 @@
+import type { ArtJobStatus } from "@mixver/contract/art";
+
 export interface ArtJobRow {
   id: string;
   ownerId: string;
   projectId: string;
   prompt: string;
-  status: "pending" | "done" | "failed";
+  status: ArtJobStatus;
   createdAt: string;
 }
 

@@ -1,0 +1,1 @@
+export { CoverArtScreen as default } from "@/components/coverArt/coverArtScreen";

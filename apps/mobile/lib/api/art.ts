@@ -1,0 +1,64 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import type { ArtAllowance, ArtJob, ArtRequest } from "@mixver/contract/art";
+import type { Project } from "@mixver/contract/projects";
+
+import { flushEdits } from "@/lib/outbox/accountOutbox";
+import { updateProject } from "@/lib/player/commands";
+import { api, get } from "./client";
+import { pagedQuery, type Pages } from "./paging";
+import { refresh } from "./queryClient";
+
+const ART_KEY = ["art"];
+const JOBS_PER_PAGE = 5;
+// An operator's image server gets three minutes.
+const DRAWING = { timeout: 200_000 };
+
+export function useArtAllowance(): UseQueryResult<ArtAllowance> {
+  return useQuery({
+    queryKey: [...ART_KEY, "allowance"],
+    queryFn: ({ signal }) => get<ArtAllowance>("/art/allowance", { signal }),
+  });
+}
+
+/** The project's finished generations, newest first. */
+export function useArtJobs(
+  projectId: string,
+): UseInfiniteQueryResult<Pages<ArtJob>> {
+  return useInfiniteQuery(
+    pagedQuery<ArtJob>(
+      [...ART_KEY, "jobs", projectId],
+      `/projects/${encodeURIComponent(projectId)}/art`,
+      { limit: JOBS_PER_PAGE },
+    ),
+  );
+}
+
+export async function generateArt(request: ArtRequest): Promise<void> {
+  // The project, or the title that the covers will carry, may still be queued.
+  await flushEdits();
+  try {
+    await api.post("/art/generate", request, DRAWING);
+  } finally {
+    void refresh(ART_KEY);
+  }
+}
+
+export async function applyConcept(
+  jobId: string,
+  concept: number,
+): Promise<void> {
+  const { data } = await api.post<Project>(
+    `/art/${jobId}/apply`,
+    { concept },
+    DRAWING,
+  );
+  const { id, artworkUrl, thumbnailUrl } = data;
+  updateProject(id, { artworkUrl, thumbnailUrl });
+  void refresh([]);
+}
