@@ -26,3 +26,6 @@ jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   getRandomBytes: (count) => require("node:crypto").randomBytes(count),
 }));
+jest.mock(
+  "react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings",
+);

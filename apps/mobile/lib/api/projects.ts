@@ -35,6 +35,7 @@ export const projectKeys = {
   detail: (id: string) => ["projects", "detail", id],
 } as const;
 
+const SEARCH_KEPT_MS = 60_000;
 /** The prefix of every key: most answers name a project, or lie within one. */
 const EVERYTHING = [[]];
 
@@ -46,7 +47,7 @@ export function useProjects(
       q: search || undefined,
     }),
     placeholderData: keepPreviousData,
-    meta: { persist: search === "" },
+    ...(search && { meta: { persist: false }, gcTime: SEARCH_KEPT_MS }),
   });
 }
 
