@@ -2,6 +2,7 @@ import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import opentype, { type Font } from "opentype.js";
 
+// The build copies each file that is named like this into the package.
 const require = createRequire(import.meta.url);
 const FILES = {
   heavy:

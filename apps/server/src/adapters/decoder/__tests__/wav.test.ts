@@ -100,7 +100,7 @@ describe("inspect", () => {
       ["truncated", [clean.subarray(0, 30)]],
       ["truncated", [clean.subarray(0, 44)]],
       ["truncated", [clean.subarray(0, -2)]],
-      ["damaged", [riff, data]],
+      ["damaged", [riff, chunk("JUNK", "not a fmt chunk."), data]],
       ["damaged", [notANumber]],
     ];
     for (const [kind, parts] of files) {
