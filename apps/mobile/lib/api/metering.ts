@@ -33,10 +33,14 @@ export async function readMeteringRange(
         signal: request.signal,
       },
     );
-    if (response.ok) return await response.arrayBuffer();
+    if (response.status === 206 && response.body) {
+      return await readBody(response.body, end - start);
+    }
     const isJson = response.headers.get("content-type")?.includes("json");
     throw errorFromAnswer(response.status, isJson && (await response.json()));
   } catch (error) {
+    // A body that is still arriving is of no use now.
+    abort();
     if (signal.aborted || error instanceof ApiError) throw error;
     void checkConnection();
     throw toApiError(error);
@@ -44,4 +48,20 @@ export async function readMeteringRange(
     clearTimeout(timer);
     signal.removeEventListener("abort", abort);
   }
+}
+
+/** On a phone, `arrayBuffer()` never settles if the connection drops midway. */
+async function readBody(
+  body: ReadableStream<Uint8Array>,
+  length: number,
+): Promise<ArrayBuffer> {
+  const bytes = new Uint8Array(length);
+  const reader = body.getReader();
+  let received = 0;
+  for (let next = await reader.read(); !next.done; next = await reader.read()) {
+    bytes.set(next.value, received);
+    received += next.value.length;
+  }
+  if (received < length) throw new Error("The answer ended early.");
+  return bytes.buffer;
 }
