@@ -14,6 +14,8 @@ import { withScratchIn } from "./scratch";
 const AGENT = { keepAlive: true, maxSockets: Infinity };
 const CLOSED_EARLY = /^ERR_STREAM_(PREMATURE_CLOSE|UNABLE_TO_PIPE)$/;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** Until the answer begins, which for a large file is after it has been sent. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 /** Null when the store answers that there is no such object or upload. */
 async function unlessGone<Result>(
@@ -56,6 +58,8 @@ export function createS3Store(
       httpAgent: AGENT,
       httpsAgent: AGENT,
       connectionTimeout: CONNECT_TIMEOUT_MS,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      throwOnRequestTimeout: true,
     },
   });
 
