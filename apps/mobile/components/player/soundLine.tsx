@@ -38,7 +38,8 @@ export function SoundLine({ track }: { track: Track }): ReactElement {
         ? waiting
         : dotted(
             describeCopy(copy, track),
-            matchedDb !== null && `Matched ${formatLevel(matchedDb)} dB`,
+            matchedDb !== null &&
+              `Matched\u00a0${formatLevel(matchedDb)}\u00a0dB`,
           )}
     </Text>
   );
