@@ -26,6 +26,10 @@
         scrollbar-width: thin;
         scrollbar-color: hsl(var(--border)) transparent;
       }
+      /* The tabs that are not in front, which would otherwise still be drawn. */
+      [inert] {
+        visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid hsl(var(--primary));
         outline-offset: -2px;
