@@ -21,7 +21,6 @@ export interface MediaFile {
     | "original"
     | "playback"
     | "dataSaver"
-    | "pcm"
     | "export";
   ref: string;
 }

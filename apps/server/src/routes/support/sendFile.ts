@@ -38,8 +38,7 @@ function rangeAskedFor(
 
 function describe(reply: FastifyReply, file: ServedFile): FastifyReply {
   if (file.downloadName) {
-    // The library would keep only what follows a slash.
-    const name = file.downloadName.replace(/[/\\\p{Cc}]/gu, "_");
+    const name = file.downloadName;
     // An ASCII fallback, as clients disagree on what other bytes mean.
     const fallback = name.replace(/[^ -~]/gu, "_");
     reply.header("content-disposition", contentDisposition(name, { fallback }));
