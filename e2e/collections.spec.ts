@@ -1,0 +1,105 @@
+import type { Collection } from "@mixver/contract/collections";
+import { synthesizeWav } from "@mixver/testkit/wav";
+
+import { expectAccessible } from "./support/accessibility";
+import { expect, test } from "./support/fixtures";
+
+test("a collection is made and ordered offline, then played in order", async ({
+  account,
+  context,
+  openApp,
+}) => {
+  const bounce = synthesizeWav({ seconds: 120, sampleRate: 8000 });
+  const opener = await account.createProject("Opener");
+  const sketch = await account.createProject("Sketch");
+  const closer = await account.createProject("Closer");
+  await account.createProject("Outtake");
+  const chosen = await account.upload(opener.id, bounce);
+  await account.upload(opener.id);
+  await account.patch(`/projects/${opener.id}`, {
+    currentVersionId: chosen.id,
+  });
+  await account.upload(closer.id, bounce);
+
+  const page = await openApp("/projects");
+  const button = (name: string) =>
+    page.getByRole("button", { name, exact: true });
+  const tracks = page
+    .getByRole("list", { name: "Tracks" })
+    .getByRole("listitem");
+  const listed = page.waitForResponse(/\/projects\?limit=/);
+  await page.getByRole("radio", { name: "Collections" }).click();
+  await listed;
+  await expect(page.getByText("No collections yet")).toBeVisible();
+
+  await context.setOffline(true);
+  await button("New collection").click();
+  await page.getByLabel("Title").fill("Tides");
+  await page.getByRole("radio", { name: "EP" }).click();
+  await button("Create").click();
+  await button("Add projects").click();
+  for (const name of ["Closer", "Outtake", "Opener", "Sketch"]) {
+    await page.getByRole("checkbox", { name }).click();
+    await expect(page.getByRole("checkbox", { name })).toBeChecked();
+  }
+  await expectAccessible(page);
+  await button("Done").click();
+  await button("Arrange").click();
+  await button("Remove Outtake").click();
+  await expect(tracks).toHaveText([/Closer/, /Opener/, /Sketch/]);
+  await button("Move Closer down").click();
+  await expect(tracks).toHaveText([/Opener/, /Closer/, /Sketch/]);
+  await button("Move Sketch up").click();
+  await expect(tracks).toHaveText([/Opener/, /Sketch/, /Closer/]);
+  await button("Done").click();
+
+  await context.setOffline(false);
+  const saved = async () =>
+    (await account.get<{ items: Collection[] }>("/collections")).items;
+  await expect
+    .poll(saved)
+    .toMatchObject([
+      {
+        title: "Tides",
+        type: "ep",
+        projectIds: [opener.id, sketch.id, closer.id],
+      },
+    ]);
+
+  await button("Play in order").click();
+  await expect(button("Open the player: v1 · Opener")).toBeVisible();
+  await page
+    .getByRole("region", { name: "Now playing" })
+    .getByRole("button", { name: "Next" })
+    .click();
+  await expect(button("Open the player: v1 · Closer")).toBeVisible();
+  await button("Play from Opener").click();
+  await expect(button("Pause Opener")).toBeVisible();
+  await expectAccessible(page);
+
+  await button("Collection actions").click();
+  await button("Rename").click();
+  await page.getByLabel("Title").fill("High Tides");
+  await button("Save").click();
+  await expect(page.getByRole("heading", { name: "High Tides" })).toBeVisible();
+
+  await page.getByRole("button", { name: /^Sketch/ }).click();
+  await button("Add to collection").click();
+  await page.getByRole("checkbox", { name: "High Tides" }).click();
+  await button("New collection").click();
+  await page.getByLabel("Title").fill("Demos");
+  await button("Create").click();
+  await expect(page.getByRole("checkbox", { name: "Demos" })).toBeChecked();
+  await button("Done").click();
+  await button("Back").click();
+  await expect(tracks).toHaveText([/Opener/, /Closer/]);
+
+  await button("Collection actions").click();
+  await button("Delete collection").click();
+  await button("Delete").click();
+  await expect(page.getByRole("button", { name: /^Demos/ })).toBeVisible();
+  await expectAccessible(page);
+  await expect
+    .poll(saved)
+    .toMatchObject([{ title: "Demos", projectIds: [sketch.id] }]);
+});

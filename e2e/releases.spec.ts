@@ -1,0 +1,84 @@
+import type { Release } from "@mixver/contract/releases";
+
+import { expectAccessible } from "./support/accessibility";
+import { expect, test } from "./support/fixtures";
+
+// Far west of UTC, where a date read as a moment would fall a day early.
+test.use({ timezoneId: "Pacific/Pago_Pago", locale: "en-GB" });
+
+test("acceptance check 9: three ticks show 3/6, also after a restart", async ({
+  account,
+  openApp,
+}) => {
+  const project = await account.createProject("Salt");
+  const page = await openApp("/releases");
+  const button = (name: string) =>
+    page.getByRole("button", { name, exact: true });
+  const shown = (text: string) =>
+    page.getByText(text, { exact: true }).filter({ visible: true });
+
+  await button("New release").click();
+  await page.getByLabel("Title").fill("Tides");
+  await page.getByLabel("Target date").fill("01/04/2027");
+  await button("Create").click();
+  await expect(page.getByRole("alert")).toContainText(
+    "1 April 2027 or 4 January 2027",
+  );
+  await page.getByLabel("Target date").fill("2027-04-01");
+  await button("Create").click();
+  await expect(shown("0/6")).toBeVisible();
+  await expect(shown("Planned")).toBeVisible();
+
+  for (const name of ["Mixing done", "Mastering done", "Artwork ready"]) {
+    await page.getByRole("checkbox", { name }).click();
+  }
+  await expect(shown("3/6")).toBeVisible();
+  await page.reload();
+  await expect(shown("3/6")).toBeVisible();
+  await expect(shown("In progress")).toBeVisible();
+  await expect(shown("Target 1 Apr 2027")).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole("tab", { name: "Releases" }).click();
+  await expect(page.getByRole("button", { name: /Tides.*3\/6/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("tab", { name: "Home" }).click();
+  await page
+    .getByRole("button", { name: "To do: Stores, Social posts, Press release" })
+    .click();
+
+  await button("Add projects").click();
+  await page.getByRole("checkbox", { name: "Salt" }).click();
+  await button("Done").click();
+  await button("Edit release").click();
+  await page.getByLabel("UPC").fill("0 36000 29145 2");
+  await page.getByLabel("Release date").fill("2 April 2027");
+  await button("Save").click();
+  await button("Mark as released").click();
+  await button("Add to catalog").click();
+  await expect(shown("Out 2 Apr 2027")).toBeVisible();
+
+  const codes = {
+    title: "Tides",
+    upc: "036000291452",
+    releaseDate: "2027-04-02",
+  };
+  await expect
+    .poll(() => account.get("/catalog"))
+    .toMatchObject({ items: [codes] });
+  expect(
+    (await account.get<{ items: Release[] }>("/releases")).items,
+  ).toMatchObject([
+    {
+      ...codes,
+      status: "released",
+      projectIds: [project.id],
+      milestones: {
+        mixing: true,
+        mastering: true,
+        artwork: true,
+        press: false,
+      },
+    },
+  ]);
+});
