@@ -27,9 +27,8 @@ test("a collection is made and ordered offline, then played in order", async ({
   const tracks = page
     .getByRole("list", { name: "Tracks" })
     .getByRole("listitem");
-  const listed = page.waitForResponse(/\/projects\?limit=/);
+  await expect(page.getByRole("button", { name: "Outtake" })).toBeVisible();
   await page.getByRole("radio", { name: "Collections" }).click();
-  await listed;
   await expect(page.getByText("No collections yet")).toBeVisible();
 
   await context.setOffline(true);
@@ -56,15 +55,13 @@ test("a collection is made and ordered offline, then played in order", async ({
   await context.setOffline(false);
   const saved = async () =>
     (await account.get<{ items: Collection[] }>("/collections")).items;
-  await expect
-    .poll(saved)
-    .toMatchObject([
-      {
-        title: "Tides",
-        type: "ep",
-        projectIds: [opener.id, sketch.id, closer.id],
-      },
-    ]);
+  await expect.poll(saved).toMatchObject([
+    {
+      title: "Tides",
+      type: "ep",
+      projectIds: [opener.id, sketch.id, closer.id],
+    },
+  ]);
 
   await button("Play in order").click();
   await expect(button("Open the player: v1 · Opener")).toBeVisible();

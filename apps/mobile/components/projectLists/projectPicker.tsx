@@ -44,11 +44,13 @@ export function ProjectPicker({
           matchesSearch(project, search),
         )}
         renderItem={({ id, title }) => (
-          <Checkbox
-            label={title}
-            checked={projectIds.includes(id)}
-            onChange={(isListed) => onEdit(listing(projectIds, id, isListed))}
-          />
+          <View className="py-1">
+            <Checkbox
+              label={title}
+              checked={projectIds.includes(id)}
+              onChange={(isListed) => onEdit(listing(projectIds, id, isListed))}
+            />
+          </View>
         )}
         empty={{
           icon: "disc",

@@ -8,13 +8,18 @@ import type { Project } from "@mixver/contract/projects";
 
 import { getAll, pagedQuery, type Pages } from "./paging";
 import { projectKeys } from "./projects";
+import { queryClient } from "./queryClient";
 
 export type WholeList<Item> = UseInfiniteQueryResult<Pages<Item>>;
 
-/** Every item as one page, so that any of them can be opened offline. */
+/**
+ * Every item as one page, so that any of them can be opened offline. Until it
+ * loads, `knownPages` stand in for it if they reach the list's end.
+ */
 export function useWholeList<Item>(
   key: QueryKey,
   url: string,
+  knownPages?: () => Pages<Item> | undefined,
 ): WholeList<Item> {
   return useInfiniteQuery({
     ...pagedQuery<Item>(key, url),
@@ -22,10 +27,19 @@ export function useWholeList<Item>(
       items: await getAll<Item>(url, { signal }),
       nextCursor: null,
     }),
+    placeholderData() {
+      const known = knownPages?.();
+      return known?.pages.at(-1)?.nextCursor === null
+        ? { ...known, pageParams: [] }
+        : undefined;
+    },
   });
 }
 
 /** Keyed under the unsearched list, so that edits of projects show in it. */
 export function useAllProjects(): WholeList<Project> {
-  return useWholeList([...projectKeys.list(""), "whole"], "/projects");
+  const pagedKey = projectKeys.list("");
+  return useWholeList<Project>([...pagedKey, "whole"], "/projects", () =>
+    queryClient.getQueryData(pagedKey),
+  );
 }
