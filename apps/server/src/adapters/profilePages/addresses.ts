@@ -1,5 +1,5 @@
 const MAX_ADDRESS_LENGTH = 1000;
-const TRACKING_PARAMETER = /^(utm_.*|si|from|ref|fbclid|gclid|uo|nd|dlsi)$/;
+const TRACKING_PARAMETER = /^(utm_\w+|si|from|ref|fbclid|gclid|uo|nd|dlsi)=/;
 
 /** The http or https address that `link` stands for, if it is one. */
 export function webAddress(
@@ -13,11 +13,17 @@ export function webAddress(
 
 /** One spelling for a page, however it was linked or shared. */
 export function pageId(url: URL): string {
-  const query = new URLSearchParams(
-    [...url.searchParams].filter(([name]) => !TRACKING_PARAMETER.test(name)),
-  ).toString();
+  const query = url.search
+    .slice(1)
+    .split("&")
+    .filter((pair) => !TRACKING_PARAMETER.test(pair))
+    .join("&");
   const path = url.pathname.replace(/\/$/, "");
   return `${url.origin}${path}${query && `?${query}`}`;
+}
+
+export function isFrontPage(url: URL): boolean {
+  return pageId(url) === url.origin;
 }
 
 export function isSameSite(one: URL, other: URL): boolean {

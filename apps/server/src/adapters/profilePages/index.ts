@@ -10,6 +10,7 @@ import { findLeads, type Lead } from "./leads";
 import { readPage, type Page } from "./page";
 import { ProfileError } from "./profileError";
 import type { DescribedRelease, ReleaseFacts } from "./release";
+import { flatMapInSlices } from "./slices";
 
 const PAGES_AT_ONCE = 4;
 
@@ -71,10 +72,15 @@ function toCandidate(
 }
 
 /** Leaves out other artists' releases, and the tracks of the albums found. */
-function keepOwn(candidates: Candidate[], { artist }: Page): FoundRelease[] {
-  const own = candidates.filter(
-    ({ artists, publishers }) =>
-      !creditsOthersOnly(artists, artist) || sharesPage(publishers, artist),
+async function keepOwn(
+  candidates: Candidate[],
+  { artist }: Page,
+): Promise<FoundRelease[]> {
+  const own = await flatMapInSlices(candidates, (candidate) =>
+    !creditsOthersOnly(candidate.artists, artist) ||
+    sharesPage(candidate.publishers, artist)
+      ? candidate
+      : [],
   );
   const albumKeys = new Set(
     own
@@ -85,10 +91,13 @@ function keepOwn(candidates: Candidate[], { artist }: Page): FoundRelease[] {
         source.listedAs,
       ]),
   );
+  const standalone = await flatMapInSlices(own, (candidate) => {
+    const { names, pages } = candidate.albums;
+    const keys = [...names, ...pages.map(pageId)];
+    return keys.some((key) => albumKeys.has(key)) ? [] : candidate;
+  });
   const releases = new Map<string, FoundRelease>();
-  for (const { facts, source, albums } of own) {
-    const keys = [...albums.names, ...albums.pages.map(pageId)];
-    if (keys.some((key) => albumKeys.has(key))) continue;
+  for (const { facts, source } of standalone) {
     if (releases.get(source.externalId)?.isFromOwnPage) continue;
     releases.set(source.externalId, { ...facts, ...source });
   }
@@ -106,7 +115,7 @@ async function readProfile(
     return [{ ...profile.release.facts, ...source }];
   }
   const { pages, releases } = visit.limits;
-  const leads = findLeads(profile);
+  const leads = await findLeads(profile);
   if (leads.filter(({ listing }) => listing).length > releases) {
     throw new ProfileError(`The page lists more than ${releases} releases.`);
   }

@@ -2,6 +2,7 @@ import { isSameSite, pageId, webAddress } from "./addresses";
 import type { Link } from "./markup";
 import { addressOf, type Page } from "./page";
 import { describeRelease, type DescribedRelease } from "./release";
+import { flatMapInSlices } from "./slices";
 
 const ALBUM_PATH = /\/(albums?|releases?|eps?|singles?)\/[^/]+(\/\d+)?\/?$/i;
 const TRACK_PATH = /\/(tracks?|songs?|sets)\/[^/]+(\/\d+)?\/?$/i;
@@ -30,8 +31,8 @@ function leadTo(profile: Page, href: string | undefined): Lead | undefined {
   };
 }
 
-function listedLeads(profile: Page): Lead[] {
-  return profile.listed.flatMap((thing) => {
+function listedLeads(profile: Page): Promise<Lead[]> {
+  return flatMapInSlices(profile.listed, (thing): Lead | Lead[] => {
     const listing = describeRelease(thing, profile.canonical);
     const address = addressOf(thing);
     const lead = leadTo(profile, address);
@@ -45,8 +46,12 @@ function listedLeads(profile: Page): Lead[] {
   });
 }
 
-function linkedLeads(profile: Page, links: Link[], isAlbum: boolean): Lead[] {
-  return links.flatMap(({ href, text }) => {
+function linkedLeads(
+  profile: Page,
+  links: Link[],
+  isAlbum: boolean,
+): Promise<Lead[]> {
+  return flatMapInSlices(links, ({ href, text }) => {
     const lead = leadTo(profile, href);
     if (!lead?.url) return [];
     const name = isAlbum ? text : undefined;
@@ -55,7 +60,7 @@ function linkedLeads(profile: Page, links: Link[], isAlbum: boolean): Lead[] {
 }
 
 /** The likeliest first, so that the page limit is spent on albums. */
-export function findLeads(profile: Page): Lead[] {
+export async function findLeads(profile: Page): Promise<Lead[]> {
   const links = profile.links.filter(
     ({ href, headings }) =>
       !SHOP_PATH.test(href) &&
@@ -64,15 +69,15 @@ export function findLeads(profile: Page): Lead[] {
   const linksTo = (path: RegExp): Link[] =>
     links.filter(({ href }) => path.test(href.split(/[?#]/, 1)[0]!));
   const likely = [
-    ...listedLeads(profile),
-    ...linkedLeads(profile, linksTo(ALBUM_PATH), true),
-    ...linkedLeads(profile, linksTo(TRACK_PATH), false),
+    ...(await listedLeads(profile)),
+    ...(await linkedLeads(profile, linksTo(ALBUM_PATH), true)),
+    ...(await linkedLeads(profile, linksTo(TRACK_PATH), false)),
   ];
-  const leads = new Map<string, Lead>();
   // On an artist's own site any page may be a release; its markup decides.
-  for (const lead of likely.length > 0
-    ? likely
-    : linkedLeads(profile, links, false)) {
+  const found =
+    likely.length > 0 ? likely : await linkedLeads(profile, links, false);
+  const leads = new Map<string, Lead>();
+  for (const lead of found) {
     const first = leads.get(lead.id) ?? lead;
     leads.set(lead.id, { ...first, listing: first.listing ?? lead.listing });
   }

@@ -1,4 +1,4 @@
-import { pageId, webAddress } from "./addresses";
+import { isFrontPage, pageId, webAddress } from "./addresses";
 import { readCredits, type Credits } from "./credits";
 import { download, type Visit } from "./download";
 import { readMarkup, type Link, type Markup } from "./markup";
@@ -32,6 +32,11 @@ export function addressOf(thing: Thing): string | undefined {
   return text(thing.url, thing["@id"]);
 }
 
+/** A page may describe its release twice: in JSON-LD and in microdata. */
+function isOneRelease(releases: Thing[]): boolean {
+  return new Set(releases.map(({ name }) => text(name))).size === 1;
+}
+
 function interpret(url: URL, { meta, links, things }: Markup): Page {
   const records = members(things);
   const releases = records.filter((thing) => hasType(thing, RELEASE_TYPES));
@@ -40,26 +45,27 @@ function interpret(url: URL, { meta, links, things }: Markup): Page {
     text(meta.get("og:url"), meta.get("canonical")),
     url,
   );
+  const ownIds = [pageId(url), pageId(declared ?? url)];
   const isThisPage = (thing: Thing): boolean => {
     const address = webAddress(addressOf(thing), declared ?? url);
-    return !!address && pageId(address) === pageId(declared ?? url);
+    return !!address && ownIds.includes(pageId(address));
   };
 
   const kind = text(meta.get("og:type")) ?? "";
   const own = releases.filter(isThisPage);
-  // A page may describe its release twice: in JSON-LD and in microdata.
-  const isOneRelease = (group: Thing[]): boolean =>
-    new Set(group.map((thing) => text(thing.name))).size === 1;
+  const subject = own[0] ?? (isOneRelease(releases) ? releases[0]! : {});
+  // A profile may feature one album, and next year another.
+  const onlyFeatures =
+    artists.length > 0 || isFrontPage(url) || (declared && addressOf(subject));
   const isRelease =
     OPEN_GRAPH_RELEASE.test(kind) ||
     (!OPEN_GRAPH_ARTIST.test(kind) &&
       !artists.some(isThisPage) &&
-      (isOneRelease(own) || (isOneRelease(releases) && artists.length === 0)));
-  const subject = own[0] ?? (isOneRelease(releases) ? releases[0]! : {});
+      isOneRelease(onlyFeatures ? own : releases));
 
   // Some sites give their front page as the address of every page.
   const releaseAddress = [declared, webAddress(addressOf(subject), url)].find(
-    (address) => address && pageId(address) !== address.origin,
+    (address) => address && !isFrontPage(address),
   );
   const canonical = (isRelease ? releaseAddress : declared) ?? url;
   const owner = artists.find(isThisPage) ?? artists[0] ?? {};

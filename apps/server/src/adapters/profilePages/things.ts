@@ -2,6 +2,7 @@
 export type Thing = Record<string, unknown>;
 
 export const MAX_TEXT_LENGTH = 1000;
+const MAX_WRAPPERS = 4;
 const MAX_VALUES = 2000;
 
 /** One storable line of bounded length. */
@@ -42,17 +43,21 @@ export function hasType(thing: Thing, types: string[]): boolean {
 }
 
 /** The records that `property` holds, taken out of their graphs and lists. */
-export function members(property: unknown, depth = 0): Thing[] {
-  if (depth > 4) return [];
-  return things(property)
-    .flatMap((thing) => {
+export function members(property: unknown): Thing[] {
+  const found: Thing[] = [];
+  const collect = (value: unknown, depth: number): void => {
+    if (depth > MAX_WRAPPERS || found.length >= MAX_VALUES) return;
+    for (const thing of things(value)) {
       const inner = Array.isArray(thing)
         ? thing
         : (thing["@graph"] ??
           thing.itemListElement ??
           thing.item ??
           thing.mainEntity);
-      return inner ? members(inner, depth + 1) : [thing];
-    })
-    .slice(0, MAX_VALUES);
+      if (inner) collect(inner, depth + 1);
+      else found.push(thing);
+    }
+  };
+  collect(property, 0);
+  return found;
 }

@@ -194,6 +194,23 @@ describe("a profile", () => {
     ).toEqual(["Salt", "Air"]);
   });
 
+  it("is not taken for the one album that it features", async () => {
+    const { url } = fixture.site;
+    const featuring =
+      openGraph({ "og:url": "/artist" }) + albumPage("New", { url: "/new" });
+    expect(
+      await fixture.read({
+        "/artist": `${featuring}<a href="/album/old">Old</a>`,
+      }),
+    ).toMatchObject([
+      { externalId: `${url}/new` },
+      { externalId: `${url}/album/old` },
+    ]);
+    expect(
+      await fixture.read({ "/": albumPage("New") }, {}, "/"),
+    ).toMatchObject([{ externalId: `${url}#New` }]);
+  });
+
   it("fails when it has no release, or is not there", async () => {
     await expect(readOne(profilePage({}))).rejects.toThrow("No release");
     await expect(fixture.read({})).rejects.toThrow("error 404");
