@@ -52,6 +52,8 @@ test("acceptance check 12: a UPC of 11 digits is rejected", async ({
   await expect(page.getByRole("alert")).toHaveText(
     "A UPC has 12 or 13 digits, not 11",
   );
+  await expect(button("Add to catalog")).toBeEnabled();
+  await page.getByLabel("UPC").click();
   await expectAccessible(page);
   expect(await account.get("/catalog")).toMatchObject({ items: [] });
 

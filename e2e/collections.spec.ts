@@ -63,13 +63,11 @@ test("a collection is made and ordered offline, then played in order", async ({
     },
   ]);
 
+  const nowPlaying = page.getByRole("region", { name: "Now playing" });
   await button("Play in order").click();
-  await expect(button("Open the player: v1 · Opener")).toBeVisible();
-  await page
-    .getByRole("region", { name: "Now playing" })
-    .getByRole("button", { name: "Next" })
-    .click();
-  await expect(button("Open the player: v1 · Closer")).toBeVisible();
+  await expect(nowPlaying).toContainText("v1 · Opener");
+  await nowPlaying.getByRole("button", { name: "Next" }).click();
+  await expect(nowPlaying).toContainText("v1 · Closer");
   await button("Play from Opener").click();
   await expect(button("Pause Opener")).toBeVisible();
   await expectAccessible(page);

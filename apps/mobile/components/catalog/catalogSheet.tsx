@@ -14,7 +14,7 @@ import { useForm } from "@/hooks/useForm";
 import { catalogEdits } from "@/lib/api/catalog";
 import { confirmDelete } from "@/lib/confirmDelete";
 import { changedFields } from "@/lib/outbox/defineEdit";
-import { toast } from "@/stores/prompts";
+import { confirmDiscard, toast } from "@/stores/prompts";
 import { DateField, UpcField } from "./catalogFields";
 
 type Details = Pick<CatalogItem, "title" | "isrc" | "upc" | "releaseDate">;
@@ -54,6 +54,9 @@ export function CatalogSheet({
       if (offer) toast("Added to your catalog");
     },
   });
+  const decline = async (): Promise<void> => {
+    if (!form.dirty || (await confirmDiscard())) onClose();
+  };
   const remove = async (doomed: CatalogItem): Promise<void> => {
     const consequence =
       doomed.source === "sync"
@@ -99,9 +102,7 @@ export function CatalogSheet({
         busy={form.isSubmitting}
         onPress={form.submitForm}
       />
-      {offer && !form.dirty && (
-        <Button label="Not now" variant="ghost" onPress={onClose} />
-      )}
+      {offer && <Button label="Not now" variant="ghost" onPress={decline} />}
       {item && (
         <Button
           label="Delete item"

@@ -1,4 +1,6 @@
+import { Slot } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
@@ -6,8 +8,12 @@ import {
   SERVER_URL,
   standInServer,
 } from "@/__tests__/support/standInServer";
+import { accountDataLoaded } from "@/lib/account/accountData";
 import { checkConnection } from "@/lib/api/connection";
+import { queryClient } from "@/lib/api/queryClient";
 import { saveSession } from "@/stores/session";
+import { ReleaseScreen } from "../releaseScreen";
+import { ReleasesScreen } from "../releasesScreen";
 
 const press = async (name, role = "button") =>
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -15,11 +21,15 @@ const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const NOTHING = () => [200, { items: [], nextCursor: null }];
 
-jest.mock("expo-font", () => ({
-  ...jest.requireActual("expo-font"),
-  useFonts: () => [true, null],
-  isLoaded: () => true,
-}));
+jest.mock("@expo/vector-icons/Feather", () => () => null);
+
+const Layout = () => (
+  <QueryClientProvider client={queryClient}>
+    <Slot />
+  </QueryClientProvider>
+);
+
+afterEach(() => act(() => saveSession({ account: null })));
 
 test("on a phone: a release and a catalog item made offline are sent on reconnecting", async () => {
   const sent = [];
@@ -47,16 +57,12 @@ test("on a phone: a release and a catalog item made offline are sent on reconnec
     serverUrl: SERVER_URL,
     account: { userId: robin.id, email: robin.email, token: "secret" },
   });
+  await accountDataLoaded();
   await renderRouter(
     {
-      _layout: require("@/app/_layout"),
-      "(tabs)/_layout": require("@/app/(tabs)/_layout"),
-      "(tabs)/index": () => null,
-      "(tabs)/projects": () => null,
-      "(tabs)/releases": require("@/app/(tabs)/releases"),
-      "(tabs)/feed": () => null,
-      "(tabs)/settings": () => null,
-      "release/[id]": require("@/app/release/[id]"),
+      _layout: Layout,
+      releases: ReleasesScreen,
+      "release/[id]": ReleaseScreen,
     },
     { initialUrl: "/releases" },
   );
