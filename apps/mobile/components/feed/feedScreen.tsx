@@ -18,26 +18,33 @@ import { PostPlayButton } from "./postPlayButton";
 
 function PostRow({ post }: { post: FeedPost }): ReactElement {
   return (
-    <TrackRow
-      title={post.title}
-      subtitle={post.artistName}
-      detail={formatDateTime(post.createdAt)}
-      artworkUrl={post.thumbnailUrl}
-      badge={
-        <View
-          role="img"
-          aria-label={countOf(post.commentCount, "comment")}
-          className="flex-row items-center gap-1 pr-2"
-        >
-          <Icon name="message-circle" size={16} color="muted-text" />
-          <Text variant="figure" tone="muted">
-            {post.commentCount}
-          </Text>
-        </View>
-      }
-      trailing={<PostPlayButton post={post} variant="outline" />}
-      onPress={() => router.push(`/post/${post.id}`)}
-    />
+    <View className="pb-2">
+      <TrackRow
+        title={post.title}
+        subtitle={post.artistName}
+        detail={formatDateTime(post.createdAt)}
+        artworkUrl={post.thumbnailUrl}
+        badge={
+          <View
+            role="img"
+            aria-label={countOf(post.commentCount, "comment")}
+            className="flex-row items-center gap-1 pr-2"
+          >
+            <Icon name="message-circle" size={16} color="muted-text" />
+            <Text variant="figure" tone="muted">
+              {post.commentCount}
+            </Text>
+          </View>
+        }
+        trailing={<PostPlayButton post={post} look="row" />}
+        onPress={() => router.push(`/post/${post.id}`)}
+      />
+      {post.caption !== "" && (
+        <Text variant="small" numberOfLines={1} className="pb-1">
+          {post.caption.split("\n", 1)[0]}
+        </Text>
+      )}
+    </View>
   );
 }
 

@@ -24,7 +24,7 @@ export function PostComment({
         <Text variant="label" numberOfLines={1} className="shrink">
           {authorName}
         </Text>
-        <Text variant="small" tone="muted" className="grow">
+        <Text variant="small" tone="muted" className="shrink-0 grow">
           {formatDateTime(comment.createdAt)}
         </Text>
         <ModerationMenu
@@ -53,7 +53,7 @@ export function PostCommentBox({ postId }: { postId: string }): ReactElement {
   return (
     <>
       <FormError form={form} />
-      <View className="flex-row items-start gap-2">
+      <View className="flex-row items-end gap-2">
         <View className="flex-1">
           <Field
             form={form}

@@ -45,7 +45,7 @@ function PostThread({ post }: { post: FeedPost }): ReactElement {
             subtitle={post.artistName}
             detail={formatDateTime(post.createdAt)}
             artworkUrl={post.thumbnailUrl}
-            trailing={<PostPlayButton post={post} variant="primary" />}
+            trailing={<PostPlayButton post={post} look="main" />}
           />
           {post.caption !== "" && <Text selectable>{post.caption}</Text>}
           <View className="border-t border-border pt-4">

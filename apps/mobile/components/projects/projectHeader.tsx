@@ -7,7 +7,7 @@ import type { Project } from "@mixver/contract/projects";
 import { AddToCollection } from "@/components/collections/addToCollection";
 import { ActionMenu } from "@/components/ui/actionMenu";
 import { Artwork } from "@/components/ui/artwork";
-import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { dotted } from "@/lib/format";
 import { DeleteProjectSheet } from "./deleteProjectSheet";
@@ -20,10 +20,10 @@ export function ProjectHeader({ project }: { project: Project }): ReactElement {
   const details = dotted(project.genre, tempoAndKey(project));
 
   return (
-    <View className="gap-4">
+    <View>
       <View className="flex-row items-center gap-4">
-        <Artwork url={project.thumbnailUrl} seed={project.title} size={112} />
-        <View className="flex-1 gap-1">
+        <Artwork url={project.thumbnailUrl} seed={project.title} size={96} />
+        <View className="flex-1">
           <Text variant="heading" numberOfLines={3}>
             {project.title}
           </Text>
@@ -32,44 +32,42 @@ export function ProjectHeader({ project }: { project: Project }): ReactElement {
               {details}
             </Text>
           )}
-          <View className="flex-row items-center justify-between">
+          <View className="flex-row flex-wrap items-center justify-between">
             <CurrentStage project={project} />
-            <ActionMenu
-              label="Project options"
-              title={project.title}
-              actions={[
-                {
-                  label: "Edit project",
-                  icon: "edit-2",
-                  onPress: open("edit"),
-                },
-                {
-                  label: "Generate artwork",
-                  icon: "image",
-                  onPress: open("art"),
-                },
-                {
-                  label: "Delete project",
-                  icon: "trash-2",
-                  destructive: true,
-                  onPress: () => setDeleting(true),
-                },
-              ]}
-            />
+            <View className="-mr-2 flex-row">
+              {project.currentVersion && (
+                <IconButton
+                  label="Master Check"
+                  icon="activity"
+                  onPress={open("check")}
+                />
+              )}
+              <AddToCollection project={project} />
+              <ActionMenu
+                label="Project options"
+                title={project.title}
+                actions={[
+                  {
+                    label: "Edit project",
+                    icon: "edit-2",
+                    onPress: open("edit"),
+                  },
+                  {
+                    label: "Generate artwork",
+                    icon: "image",
+                    onPress: open("art"),
+                  },
+                  {
+                    label: "Delete project",
+                    icon: "trash-2",
+                    destructive: true,
+                    onPress: () => setDeleting(true),
+                  },
+                ]}
+              />
+            </View>
           </View>
         </View>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        {project.currentVersion && (
-          <Button
-            label="Master Check"
-            icon="activity"
-            variant="outline"
-            size="small"
-            onPress={open("check")}
-          />
-        )}
-        <AddToCollection project={project} />
       </View>
       <DeleteProjectSheet
         project={project}

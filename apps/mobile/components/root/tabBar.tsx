@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { router, usePathname } from "expo-router";
 
@@ -6,25 +6,35 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 
+/** `within` names the screens that keep a tab lit, by their path's first part. */
 const TABS = [
-  { label: "Home", icon: "home", href: "/" },
-  { label: "Projects", icon: "disc", href: "/projects" },
-  { label: "Releases", icon: "calendar", href: "/releases" },
-  { label: "Feed", icon: "radio", href: "/feed" },
-  { label: "Settings", icon: "settings", href: "/settings" },
+  { label: "Home", icon: "home", href: "/", within: [] },
+  {
+    label: "Projects",
+    icon: "disc",
+    href: "/projects",
+    within: ["project", "version", "collection"],
+  },
+  {
+    label: "Releases",
+    icon: "calendar",
+    href: "/releases",
+    within: ["release"],
+  },
+  { label: "Feed", icon: "radio", href: "/feed", within: ["post"] },
+  { label: "Settings", icon: "settings", href: "/settings", within: [] },
 ] as const;
 
 export function TabBar(): ReactElement {
   const pathname = usePathname();
   const onTab = TABS.some(({ href }) => href === pathname);
-  // A screen opened from a tab keeps that tab lit.
-  const [lastTab, setLastTab] = useState<string>();
-  if (onTab && lastTab !== pathname) setLastTab(pathname);
+  const [, section] = pathname.split("/");
 
   return (
     <View role="tablist" className="flex-row border-t border-border bg-page">
-      {TABS.map(({ label, icon, href }) => {
-        const selected = href === lastTab;
+      {TABS.map(({ label, icon, href, within }) => {
+        const selected =
+          href === pathname || within.some((name) => name === section);
         return (
           <Touchable
             key={href}

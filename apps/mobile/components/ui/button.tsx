@@ -75,10 +75,16 @@ export function IconButton({
   icon,
   variant = "ghost",
   size = 22,
+  busy = false,
   color,
   className,
   ...props
-}: Props & { icon: IconName; size?: number; color?: ColorName }): ReactElement {
+}: Props & {
+  icon: IconName;
+  size?: number;
+  color?: ColorName;
+  busy?: boolean;
+}): ReactElement {
   const { surface, ink } = LOOKS[variant];
   return (
     <Touchable
@@ -90,7 +96,11 @@ export function IconButton({
       )}
       {...props}
     >
-      <Icon name={icon} size={size} color={color ?? ink} />
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        <Icon name={icon} size={size} color={color ?? ink} />
+      )}
     </Touchable>
   );
 }

@@ -27,7 +27,7 @@ type Props<Item> = Source<Item> & {
   footer?: ReactElement;
 } & Pick<
     FlashListProps<Item>,
-    "numColumns" | "contentContainerStyle" | "extraData" | "getItemType"
+    "numColumns" | "contentContainerStyle" | "getItemType"
   >;
 
 /** A paged query as a list, with every state. Put it in a non-scrolling Screen. */

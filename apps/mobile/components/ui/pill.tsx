@@ -15,7 +15,7 @@ const SURFACES = {
   danger: "border-danger/30 bg-danger/10",
 } as const;
 
-export const STAGE_TONES = {
+const STAGE_TONES = {
   Mix: "primary",
   Master: "secondary",
   Released: "plain",
