@@ -1,0 +1,174 @@
+import type { Locator, Page } from "@playwright/test";
+
+import { heardOn, watchAudio, type Heard } from "@mixver/testkit/listening";
+import { shareNewMix } from "@mixver/testkit/sharing";
+
+import { expectAccessible } from "./support/accessibility";
+import { test as base, expect } from "./support/fixtures";
+import { listeningPage, song } from "./support/listening";
+
+const INACTIVE = "This link is no longer active";
+
+/** A second browser context, which has no account. */
+const test = base.extend<{ guest: Page }>({
+  guest: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    const faults: Error[] = [];
+    context.on("weberror", (fault) => faults.push(fault.error()));
+    await provide(await context.newPage());
+    await context.close();
+    expect(faults).toEqual([]);
+  },
+});
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
+/** Taps, and expects the first sound of a new track to come from `second`. */
+async function expectTapToPlayFrom(target: Locator, second: number) {
+  const page = target.page();
+  const before = (await heardOn(page)).map(({ src }) => src);
+  const tappedAt = Date.now();
+  await target.click();
+  let heard: Heard | undefined;
+  await expect
+    .poll(async () => {
+      heard = (await heardOn(page)).find(
+        ({ src, volume }) => volume > 0 && !before.includes(src),
+      );
+      return heard;
+    })
+    .toBeDefined();
+  expect(heard!.positionSec).toBeGreaterThanOrEqual(second);
+  expect(heard!.positionSec).toBeLessThan(
+    second + 1 + (Date.now() - tappedAt) / 1000,
+  );
+}
+
+test("acceptance check 5: a comment at 1:23 from a browser appears in the app, and plays from 83 s", async ({
+  page,
+  context,
+  guest,
+  account,
+  openApp,
+}) => {
+  const project = await account.createProject();
+  const version = await account.upload(project.id, song);
+  await account.upload(project.id, song);
+  await watchAudio(page);
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await openApp(`/project/${project.id}`);
+  await button(page, "Play v2").click();
+  await expect.poll(() => heardOn(page)).toHaveLength(1);
+  await page.getByTestId("version-row").getByText("Mix 1").click();
+
+  await button(page, "Create link").click();
+  await expect(page.getByText("opens only on the computer")).toBeVisible();
+  await button(page, "Copy link").click();
+  await expect(page.getByText("Link copied")).toBeVisible();
+  await guest.goto(await page.evaluate(() => navigator.clipboard.readText()));
+
+  const view = listeningPage(guest);
+  await view.waveform.click(await view.spotAt(83));
+  await view.name.fill("<i>Priya</i>");
+  await view.text.fill("<b>Vocal</b> is buried");
+  await view.button("Post").click();
+  await expect(view.comments).toContainText(["1:23"]);
+  await expectAccessible(guest);
+
+  const comment = button(
+    page,
+    /1:23.*<i>Priya<\/i>.*New.*<b>Vocal<\/b> is buried/,
+  );
+  await expectTapToPlayFrom(comment, 83);
+  await expect(button(page, "Open the player: v1 · Night Drive")).toBeVisible();
+  await expect(page.getByTestId("comment-marker")).toHaveCount(1);
+  await expectAccessible(page);
+  await expect
+    .poll(() => account.get(`/versions/${version.id}`))
+    .toMatchObject({ commentCount: 1, unreadCommentCount: 0 });
+});
+
+test("acceptance check 6: a revoked link is no longer active, also on a page that is open", async ({
+  guest,
+  account,
+  openApp,
+}) => {
+  const { version, link, listener } = await shareNewMix(account, song);
+  await listener.comment({ text: "Said before" });
+  const view = listeningPage(guest);
+  await guest.goto(link.url);
+  await view.button("Play").click();
+  await view.button("Comment").click();
+  await view.text.fill("Half a thought");
+  await expect
+    .poll(async () => (await view.audio()).position)
+    .toBeGreaterThan(0);
+  const { src } = await view.audio();
+  const audio = await guest.locator("audio").elementHandle();
+
+  const page = await openApp(`/version/${version.id}`);
+  await button(page, "Revoke link").click();
+  await button(page, "Revoke").click();
+  await expect(page.getByText("1 link revoked")).toBeVisible();
+  await expect(button(page, /Said before/)).toBeVisible();
+  expect((await guest.request.get(src)).status()).toBe(410);
+
+  await expect(guest.getByRole("heading", { name: INACTIVE })).toBeVisible();
+  await expect(guest.getByRole("textbox")).toHaveCount(0);
+  await expect(guest.getByText("Half a thought")).toBeVisible();
+  expect(await audio!.evaluate((one: HTMLAudioElement) => one.paused)).toBe(
+    true,
+  );
+
+  for (const url of [link.url, "/listen/neverExisted"]) {
+    await guest.goto(url);
+    await expect(guest.getByRole("heading", { name: INACTIVE })).toBeVisible();
+    await expect(guest.getByRole("textbox")).toHaveCount(0);
+    await expect(guest.getByRole("button")).toHaveCount(0);
+  }
+  await expectAccessible(guest);
+});
+
+test("comments that came while the app was closed or cut off are not missed, and the owner adds and deletes one", async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const { version, listener } = await shareNewMix(account, song);
+  await listener.comment({ timeSec: 20, text: "While closed" });
+  await watchAudio(page);
+  let cut: (() => Promise<void>) | undefined;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    cut = () => socket.close();
+    socket.connectToServer();
+  });
+  await openApp();
+
+  const unread = button(page, /0:20.*v1 · Night Drive.*While closed/);
+  await expectTapToPlayFrom(unread, 20);
+  await button(page, "Pause").first().click();
+  await button(page, "Add comment").click();
+  await page.getByLabel(/^Comment at 0:[2-5]\d$/).fill("Check the bass");
+  await button(page, "Post").click();
+  await expect(button(page, /Robin.*Check the bass/)).toBeVisible();
+
+  await button(page, "Delete comment by Sam").click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Delete" })
+    .click();
+  await expect
+    .poll(async () => (await listener.open()).body.comments)
+    .toEqual([]);
+
+  await cut!();
+  await listener.comment({ timeSec: 5, text: "While cut off" });
+  await expect(button(page, /0:05.*While cut off/)).toBeVisible();
+
+  await page.goto(`/app/project/${version.projectId}`);
+  const row = page.getByTestId("version-row");
+  await expect(row).toContainText("2 comments");
+  await listener.comment();
+  await expect(row).toContainText("3 comments");
+});
