@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import { heardOn, watchAudio, type Heard } from "@mixver/testkit/listening";
 import { shareNewMix } from "@mixver/testkit/sharing";
@@ -25,11 +25,14 @@ const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });
 
 /** Taps, and expects the first sound of a new track to come from `second`. */
-async function expectTapToPlayFrom(target: Locator, second: number) {
-  const page = target.page();
+async function expectToPlayFrom(
+  page: Page,
+  second: number,
+  tap: () => Promise<unknown>,
+) {
   const before = (await heardOn(page)).map(({ src }) => src);
   const tappedAt = Date.now();
-  await target.click();
+  await tap();
   let heard: Heard | undefined;
   await expect
     .poll(async () => {
@@ -80,8 +83,10 @@ test("acceptance check 5: a comment at 1:23 from a browser appears in the app, a
     page,
     /1:23.*<i>Priya<\/i>.*New.*<b>Vocal<\/b> is buried/,
   );
-  await expectTapToPlayFrom(comment, 83);
-  await expect(button(page, "Open the player: v1 · Night Drive")).toBeVisible();
+  await expectToPlayFrom(page, 83, () => comment.click());
+  await expect(page.getByRole("region", { name: "Now playing" })).toContainText(
+    "v1 · Night Drive",
+  );
   await expect(page.getByTestId("comment-marker")).toHaveCount(1);
   await expectAccessible(page);
   await expect
@@ -130,11 +135,16 @@ test("acceptance check 6: a revoked link is no longer active, also on a page tha
   await expectAccessible(guest);
 });
 
-test("comments that came while the app was closed or cut off are not missed, and the owner adds and deletes one", async ({
+test("no comment is missed: unread on Home, refetched after a dropped socket, counted and notified live", async ({
   page,
+  context,
   account,
   openApp,
 }) => {
+  await context.grantPermissions(["notifications"]);
+  await page.addInitScript(`Notification = new Proxy(Notification, {
+    construct: (Native, args) => (globalThis.lastAlert = new Native(...args)),
+  })`);
   const { version, listener } = await shareNewMix(account, song);
   await listener.comment({ timeSec: 20, text: "While closed" });
   await watchAudio(page);
@@ -146,7 +156,7 @@ test("comments that came while the app was closed or cut off are not missed, and
   await openApp();
 
   const unread = button(page, /0:20.*v1 · Night Drive.*While closed/);
-  await expectTapToPlayFrom(unread, 20);
+  await expectToPlayFrom(page, 20, () => unread.click());
   await button(page, "Pause").first().click();
   await button(page, "Add comment").click();
   await page.getByLabel(/^Comment at 0:[2-5]\d$/).fill("Check the bass");
@@ -169,6 +179,11 @@ test("comments that came while the app was closed or cut off are not missed, and
   await page.goto(`/app/project/${version.projectId}`);
   const row = page.getByTestId("version-row");
   await expect(row).toContainText("2 comments");
-  await listener.comment();
+  await listener.comment({ timeSec: 70, text: "Just now" });
   await expect(row).toContainText("3 comments");
+
+  await page.waitForFunction('globalThis.lastAlert?.body === "1:10 Just now"');
+  await expectToPlayFrom(page, 70, () =>
+    page.evaluate('lastAlert.dispatchEvent(new Event("click"))'),
+  );
 });

@@ -1,7 +1,9 @@
 import { EventEmitter } from "node:events";
-import { Platform } from "react-native";
-import { router } from "expo-router";
-import { act, render, waitFor } from "@testing-library/react-native";
+import { useEffect, useState } from "react";
+import { Platform, Text } from "react-native";
+import { Stack, useLocalSearchParams } from "expo-router";
+import { renderRouter } from "expo-router/testing-library";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { io } from "socket.io-client";
 
 import { runSignOutHooks } from "@/lib/account/lifecycle";
@@ -22,10 +24,9 @@ jest.mock("expo", () => {
       : expo.requireNativeModule(name));
   return { ...expo, requireNativeModule, isRunningInExpoGo: () => false };
 });
-jest.mock("expo-router", () => ({ router: { push: jest.fn() } }));
 jest.mock("socket.io-client", () => ({ io: jest.fn() }));
 
-const MOMENT = "/version/version-1?t=83.25";
+const MOMENT = "version-1 from 83.25";
 const notice = {
   comment: {
     id: "comment-1",
@@ -70,6 +71,34 @@ beforeEach(() => {
   });
 });
 
+/** As in the app, the navigator and the host mount once saved data is read. */
+function Root() {
+  const [isLoaded, setLoaded] = useState(false);
+  useEffect(() => void Promise.resolve(true).then(setLoaded), []);
+  return (
+    isLoaded && (
+      <>
+        <Stack />
+        <CommentHost />
+      </>
+    )
+  );
+}
+
+function VersionScreen() {
+  const { id, t } = useLocalSearchParams();
+  return <Text>{`${id} from ${t}`}</Text>;
+}
+
+async function launchApp() {
+  await renderRouter({
+    _layout: Root,
+    index: () => null,
+    "version/[id]": VersionScreen,
+  });
+  await waitFor(() => expect(server.listenerCount("comment:notice")).toBe(2));
+}
+
 async function receiveComment() {
   server.emit("comment:notice", notice);
   await waitFor(() => expect(phone.scheduled).toHaveLength(1));
@@ -77,7 +106,7 @@ async function receiveComment() {
 }
 
 test("a comment raises a local notification, and a tap opens its moment", async () => {
-  await render(<CommentHost />);
+  await launchApp();
   const request = await receiveComment();
 
   const isAndroid = Platform.OS === "android";
@@ -95,20 +124,19 @@ test("a comment raises a local notification, and a tap opens its moment", async 
   await waitFor(() =>
     expect(phone.handled).toMatchObject([{ shouldShowBanner: true }]),
   );
-  tap(request, Platform.OS);
-  expect(router.push.mock.calls).toEqual([[MOMENT]]);
+  await act(async () => tap(request, Platform.OS));
+  await screen.findByText(MOMENT);
 });
 
 test("the tap that starts the app opens the moment, once", async () => {
-  const firstRun = await render(<CommentHost />);
+  await launchApp();
   const request = await receiveComment();
-  await firstRun.unmount();
+  await screen.unmount();
   tap(request, Platform.OS);
-  expect(router.push).not.toHaveBeenCalled();
 
-  await (await render(<CommentHost />)).unmount();
-  await render(<CommentHost />);
-  expect(router.push.mock.calls).toEqual([[MOMENT]]);
+  await launchApp();
+  await screen.findByText(MOMENT);
+  expect(phone.lastResponse).toBeNull();
 });
 
 test.each([
@@ -118,13 +146,13 @@ test.each([
   "with notifications %s, a comment shows in the app only",
   async (_, permission) => {
     phone.permission = permission;
-    await render(<CommentHost />);
+    await launchApp();
     server.emit("comment:notice", notice);
 
     await waitFor(() => expect(usePrompts.getState().toast).not.toBeNull());
     expect(phone.scheduled).toEqual([]);
-    usePrompts.getState().toast.action.onPress();
-    expect(router.push.mock.calls).toEqual([[MOMENT]]);
+    await act(async () => usePrompts.getState().toast.action.onPress());
+    await screen.findByText(MOMENT);
   },
 );
 
@@ -136,14 +164,14 @@ test("permission can be asked for while Android still calls it denied", async ()
 });
 
 test("the user's own comment raises nothing", async () => {
-  await render(<CommentHost />);
+  await launchApp();
   const own = { ...notice.comment, id: "own", authorUserId: "user-1" };
   server.emit("comment:notice", { ...notice, comment: own });
   expect(await receiveComment()).toMatchObject({ identifier: "comment-1" });
 });
 
 test("signing out closes the socket and takes the notifications down", async () => {
-  await render(<CommentHost />);
+  await launchApp();
   expect(io).toHaveBeenCalledWith(
     "https://mixes.example",
     expect.objectContaining({ auth: { token: "secret" } }),
@@ -157,7 +185,7 @@ test("signing out closes the socket and takes the notifications down", async () 
 });
 
 test("a version's room is joined again after a reconnect, and left with its last screen", async () => {
-  await render(<CommentHost />);
+  await launchApp();
   const sent = () => socket.emit.mock.calls.map((call) => call.slice(0, 2));
   const [closeFirst, closeSecond] = [followComments("a"), followComments("a")];
   socket.emit.mockClear();

@@ -1,14 +1,16 @@
-import { describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 
 import { SOCKET_LIMITS, SOCKET_REFUSED } from "@mixver/contract/events";
 import { shareNewMix, shareVersion } from "@mixver/testkit/sharing";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { useTestServer } from "../../__tests__/harness";
+import { skipEncoding } from "../../services/versions/__tests__/support";
 import { connect } from "./sockets";
 
 const PUT_OUT = "io server disconnect";
 const server = useTestServer();
+beforeAll(() => void skipEncoding(server.ctx));
 
 async function sharedMix() {
   const owner = await server.signUp();

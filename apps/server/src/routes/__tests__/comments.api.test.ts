@@ -1,13 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 
 import { SHARING_LIMITS } from "@mixver/contract/sharing";
 import { Listener, shareNewMix, shareVersion } from "@mixver/testkit/sharing";
 
 import { useTestServer } from "../../__tests__/harness";
+import { skipEncoding } from "../../services/versions/__tests__/support";
 
 const MINUTE = 60_000;
 const server = useTestServer();
+beforeAll(() => void skipEncoding(server.ctx));
 
 async function sharedMix() {
   const owner = await server.signUp();

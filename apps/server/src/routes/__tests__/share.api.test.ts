@@ -8,11 +8,15 @@ import { Listener, shareNewMix, shareVersion } from "@mixver/testkit/sharing";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { useTestServer } from "../../__tests__/harness";
+import { readLink } from "../../services/sharing/links";
+import { skipEncoding } from "../../services/versions/__tests__/support";
+import { readSettings } from "../../settings";
 
 const server = useTestServer();
 let owner;
 
 beforeAll(async () => {
+  skipEncoding(server.ctx);
   owner = await server.signUp({ email: "hidden-address@example.com" });
 });
 
@@ -39,6 +43,20 @@ describe("a link", () => {
     expect([link.id, chosen.id]).not.toContain(second.id);
     expect(await create()).toEqual(second);
     expect((await owner.get(path)).items).toHaveLength(2);
+  });
+
+  test("is addressed under PUBLIC_URL when there is one", async () => {
+    const { link } = await shareNewMix(owner);
+    const settings = readSettings(
+      { PUBLIC_URL: "https://mixes.example/" },
+      false,
+    );
+    const { url } = await readLink(
+      { ...server.ctx, settings },
+      owner.user.id,
+      link.id,
+    );
+    expect(url).toBe(`https://mixes.example/listen/${link.id}`);
   });
 
   test("needs a version that is ready", async () => {
