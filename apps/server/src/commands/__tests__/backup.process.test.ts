@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import sharp from "sharp";
 import { afterAll, expect, it, onTestFinished } from "vitest";
 
 import type { Project } from "@mixver/contract/projects";
@@ -12,6 +11,7 @@ import {
   startServerProcess,
 } from "@mixver/testkit/serverProcess";
 
+import { plainPicture } from "../../__tests__/pictures";
 import {
   downloadHash,
   PART,
@@ -34,13 +34,10 @@ async function setUp() {
 
 it("makes an incremental copy of a busy library, which works as a DATA_DIR", async () => {
   const { me, project, take, versions, dir, backup } = await setUp();
-  const picture = sharp({
-    create: { width: 64, height: 64, channels: 3, background: "red" },
-  });
   const { artworkUrl } = await me.call<Project>(
     "PUT",
     `/projects/${project.id}/artwork`,
-    await picture.png().toBuffer(),
+    await plainPicture().png().toBuffer(),
   );
   const large = wavOfParts(2);
   const unfinished = await me.startUpload(project.id, large);

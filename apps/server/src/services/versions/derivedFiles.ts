@@ -16,10 +16,13 @@ import {
   type StoredFile,
 } from "./originalFile";
 
+type AudioSize = Pick<VersionRow, "durationSec" | "sampleRate" | "channels">;
+
+/** `sampleBytes` is a generous guess, to see that the file will fit. */
 const RECIPES = {
-  playback: { write: "writePlaybackCopy", contentType: CONTENT_TYPES.wav },
-  dataSaver: { write: "writeDataSaverCopy", contentType: CONTENT_TYPES.m4a },
-  metering: { write: "writeMeteringPcm", contentType: CONTENT_TYPES.bytes },
+  playback: { write: "writePlaybackCopy", format: "wav", sampleBytes: 4 },
+  dataSaver: { write: "writeDataSaverCopy", format: "m4a", sampleBytes: 1 },
+  metering: { write: "writeMeteringPcm", format: "bytes", sampleBytes: 2 },
 } as const;
 
 /** By key, so that parallel callers in one process share the work. */
@@ -27,15 +30,19 @@ const beingMade = new Map<string, Promise<void>>();
 
 export async function writeDerivedFile(
   ctx: Context,
-  originalKey: string,
-  originalPath: string,
+  original: AudioSize & { key: string; path: string },
   kind: DerivedKind,
 ): Promise<void> {
-  await assertDiskSpace(ctx, 0);
+  const { write, sampleBytes } = RECIPES[kind];
+  const samples =
+    (original.durationSec ?? 0) *
+    (original.sampleRate ?? 0) *
+    (original.channels ?? 0);
+  await assertDiskSpace(ctx, samples * sampleBytes);
   await ctx.media.withScratch(async (folder) => {
     const target = join(folder, kind);
-    await ctx.decoder[RECIPES[kind].write](originalPath, target);
-    await ctx.media.putFile(derivedKey(originalKey, kind), target);
+    await ctx.decoder[write](original.path, target);
+    await ctx.media.putFile(derivedKey(original.key, kind), target);
   });
 }
 
@@ -58,7 +65,7 @@ async function make(
   const { key } = await originalFile(ctx, version);
   try {
     await ctx.media.withLocalFile(key, (path) =>
-      writeDerivedFile(ctx, key, path, kind),
+      writeDerivedFile(ctx, { ...version, key, path }, kind),
     );
   } catch (error) {
     if (!(error instanceof BadAudioError)) throw error;
@@ -84,7 +91,7 @@ export async function derivedFile(
     await work;
     size = found(await ctx.media.size(key), "File");
   }
-  return { key, size, contentType: RECIPES[kind].contentType };
+  return { key, size, contentType: CONTENT_TYPES[RECIPES[kind].format] };
 }
 
 /** Makes the AAC copy, and only then lets the version offer it. */

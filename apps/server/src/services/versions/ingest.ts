@@ -76,7 +76,8 @@ async function decode(
   try {
     const info = await ctx.decoder.inspect(path);
     if (info.needsPlaybackCopy) {
-      await writeDerivedFile(ctx, live.upload.mediaKey, path, "playback");
+      const original = { ...info, key: live.upload.mediaKey, path };
+      await writeDerivedFile(ctx, original, "playback");
     }
     await settle(ctx, live, (tx, fresh) => markReady(tx, fresh, info));
   } catch (error) {

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it, vi } from "vitest";
 
 import type { UploadParts, Version } from "@mixver/contract/versions";
 import type { Account } from "@mixver/testkit/client";
+import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { useTestServer } from "../../../__tests__/harness";
 import { MAX_ATTEMPTS } from "../../../jobs/attempt";
@@ -140,6 +141,25 @@ it("refuses uploads on a nearly full disk, and harms nothing", async () => {
   free.mockResolvedValue(RESERVED_BYTES + wav.length);
   expect((await me.finishUpload(waiting.id, wav)).uploadStatus).toBe("ready");
   expect((await me.startUpload(projectId, wav)).number).toBe(3);
+});
+
+it("waits for room for a playback copy, and keeps the original", async () => {
+  const file = synthesizeWav({ seconds: 0.1, bitDepth: 32 });
+  const version = await me.startUpload(projectId, file);
+  await server.jobsDone();
+  const free = vi
+    .spyOn(server.ctx.media, "freeBytes")
+    .mockResolvedValueOnce(Infinity)
+    .mockResolvedValue(RESERVED_BYTES + 1);
+  await me.sendPart(version.id, file, 1, PART);
+  await server.jobsDone();
+  expect(await reread(me, version)).toMatchObject({
+    uploadStatus: "uploading",
+    sha256: sha256(file),
+  });
+  free.mockRestore();
+  await later(DAY_MS);
+  expect((await reread(me, version)).uploadStatus).toBe("ready");
 });
 
 it("clears parts after 30 idle days, and touches no original", async () => {

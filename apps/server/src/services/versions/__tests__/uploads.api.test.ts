@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { request } from "node:http";
 import { beforeEach, describe, expect, it, vi } from "vitest";
 
@@ -216,22 +217,28 @@ describe("parts", () => {
     expect((await me.finishUpload(version.id, wav)).sha256).toBe(sha256(wav));
   });
 
-  it("goes on past a connection that hangs in the middle of a part", async () => {
+  it("goes on past connections that hang in the middle of a part", async () => {
     const wav = shortWav();
     const version = await me.startUpload(projectId, wav);
-    const hung = request(`${server.url}/versions/${version.id}/audio?part=1`, {
-      method: "POST",
-      headers: {
-        authorization: `Bearer ${me.token}`,
-        "content-type": "application/octet-stream",
-        "content-length": wav.length,
-      },
-    });
-    const dropped = new Promise((resolve) => hung.on("error", resolve));
-    await new Promise((resolve) => hung.write(Buffer.alloc(100, 1), resolve));
+    const spooling = vi.spyOn(server.ctx.media, "withScratch");
+    const hung = Array.from({ length: 5 }, () =>
+      request(`${server.url}/versions/${version.id}/audio?part=1`, {
+        method: "POST",
+        headers: {
+          authorization: `Bearer ${me.token}`,
+          "content-type": "application/octet-stream",
+          "content-length": wav.length,
+        },
+      }),
+    );
+    for (const connection of hung) connection.write(Buffer.alloc(100, 1));
+    // They hold all of the memory, so the next parts have to wait on disk.
+    await expect.poll(() => spooling.mock.calls.length).toBeGreaterThan(0);
+    expect(await post(version, 1, file)).toBe("413 too_large");
     const ready = await me.finishUpload(version.id, wav);
-    hung.destroy();
-    await dropped;
+    await Promise.all(
+      hung.map((connection) => once(connection.destroy(), "error")),
+    );
     expect(await downloadHash(me, ready)).toBe(sha256(wav));
   });
 
