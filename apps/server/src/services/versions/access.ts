@@ -1,7 +1,9 @@
+import type { Context } from "../../context";
 import { AppError, found } from "../../errors";
 import type { Db } from "../../repos/schema";
 import type { VersionRow } from "../../repos/tables/versions";
 import { findVersion } from "../../repos/versions";
+import { transact } from "../transactions";
 
 /** The account's version in any state, deleted included. */
 export async function ownVersion(
@@ -28,4 +30,16 @@ export async function readyVersion(
     });
   }
   return version;
+}
+
+/** Runs `change` under the account's lock, on the version as it is then. */
+export function changeVersion(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  change: (tx: Context, version: VersionRow) => Promise<void>,
+): Promise<void> {
+  return transact(ctx, ownerId, async (tx) =>
+    change(tx, await ownVersion(tx.db, ownerId, id)),
+  );
 }

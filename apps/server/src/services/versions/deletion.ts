@@ -4,10 +4,9 @@ import { deletePost } from "../../repos/feedPosts";
 import { revokeVersionLinks } from "../../repos/links";
 import type { VersionRow } from "../../repos/tables/versions";
 import { retireVersion, updateVersion } from "../../repos/versions";
+import { removeMediaLater } from "../../services/jobs";
 import { fillCurrentVacancy } from "../currentVersion";
-import { removeMediaLater } from "../jobs";
-import { transact } from "../transactions";
-import { ownVersion } from "./access";
+import { changeVersion } from "./access";
 import { folderOf } from "./mediaKeys";
 import { dropUpload } from "./uploadRecords";
 
@@ -23,8 +22,7 @@ export function deleteVersion(
   ownerId: string,
   id: string,
 ): Promise<void> {
-  return transact(ctx, ownerId, async (tx) => {
-    const version = await ownVersion(tx.db, ownerId, id);
+  return changeVersion(ctx, ownerId, id, async (tx, version) => {
     if (version.deletedAt) return;
     await updateVersion(tx.db, id, { deletedAt: tx.clock.iso() });
     await revokeVersionLinks(tx.db, id, tx.clock.iso());
@@ -39,8 +37,7 @@ export function restoreVersion(
   ownerId: string,
   id: string,
 ): Promise<void> {
-  return transact(ctx, ownerId, async (tx) => {
-    const version = await ownVersion(tx.db, ownerId, id);
+  return changeVersion(ctx, ownerId, id, async (tx, version) => {
     if (!version.deletedAt) return;
     await updateVersion(tx.db, id, { deletedAt: null });
     await fillCurrentVacancy(tx, version);
@@ -63,8 +60,7 @@ export function destroyVersion(
   ownerId: string,
   id: string,
 ): Promise<void> {
-  return transact(ctx, ownerId, async (tx) => {
-    const version = await ownVersion(tx.db, ownerId, id);
+  return changeVersion(ctx, ownerId, id, async (tx, version) => {
     if (!version.deletedAt) {
       throw new AppError(
         "conflict",
@@ -82,8 +78,7 @@ export function discardVersion(
   ownerId: string,
   id: string,
 ): Promise<void> {
-  return transact(ctx, ownerId, async (tx) => {
-    const version = await ownVersion(tx.db, ownerId, id);
+  return changeVersion(ctx, ownerId, id, async (tx, version) => {
     if (version.uploadStatus === "ready") {
       throw new AppError(
         "conflict",

@@ -6,7 +6,7 @@ import { AppError, found } from "../../errors";
 import { updateWhileOriginal } from "../../repos/originals";
 import type { VersionRow } from "../../repos/tables/versions";
 import { findVersion } from "../../repos/versions";
-import { removeMediaLater } from "../jobs";
+import { removeMediaLater } from "../../services/jobs";
 import { assertDiskSpace } from "./diskSpace";
 import { derivedKey, folderOf, type DerivedKind } from "./mediaKeys";
 import {

@@ -9,8 +9,7 @@ import {
 import type { Context } from "../../context";
 import { AppError } from "../../errors";
 import { updateVersion } from "../../repos/versions";
-import { transact } from "../transactions";
-import { ownVersion } from "./access";
+import { changeVersion } from "./access";
 import { mergeText } from "./mergeText";
 
 export function searchTextOf(label: string, fileName: string): string {
@@ -35,8 +34,7 @@ export function editVersion(
   id: string,
   patch: VersionPatch,
 ): Promise<void> {
-  return transact(ctx, ownerId, async (tx) => {
-    const version = await ownVersion(tx.db, ownerId, id);
+  return changeVersion(ctx, ownerId, id, async (tx, version) => {
     const label =
       (patch.label ?? version.label) || defaultLabel(version.number);
     await updateVersion(tx.db, id, {

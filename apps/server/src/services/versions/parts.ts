@@ -12,7 +12,7 @@ import {
   savePart,
   updateUpload,
 } from "../../repos/uploads";
-import { enqueueJob } from "../jobs";
+import { enqueueJob } from "../../services/jobs";
 import { ownVersion } from "./access";
 import { assertDiskSpace } from "./diskSpace";
 import { withPartBytes, type PartBytes } from "./partBytes";

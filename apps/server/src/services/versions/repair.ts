@@ -2,7 +2,7 @@ import type { Context } from "../../context";
 import { AppError } from "../../errors";
 import type { VersionRow } from "../../repos/tables/versions";
 import { updateVersion } from "../../repos/versions";
-import { enqueueJob, removeMediaLater } from "../jobs";
+import { enqueueJob, removeMediaLater } from "../../services/jobs";
 import { transact } from "../transactions";
 import { ownVersion } from "./access";
 import { folderOf } from "./mediaKeys";

@@ -11,7 +11,7 @@ import {
   insertUpload,
 } from "../../repos/uploads";
 import { findVersion, updateVersion } from "../../repos/versions";
-import { removeMediaLater } from "../jobs";
+import { removeMediaLater } from "../../services/jobs";
 import { ownedProject } from "../projects";
 import { projectPrefix } from "../storageKeys";
 import { transact } from "../transactions";

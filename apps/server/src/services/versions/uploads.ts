@@ -13,7 +13,7 @@ import { updateProject } from "../../repos/projects";
 import type { VersionRow } from "../../repos/tables/versions";
 import { findUpload, updateUpload } from "../../repos/uploads";
 import { insertVersion, updateVersion } from "../../repos/versions";
-import { enqueueJob, removeMediaLater } from "../jobs";
+import { enqueueJob, removeMediaLater } from "../../services/jobs";
 import { assertRoom } from "../limits";
 import { ownedProject } from "../projects";
 import { transact } from "../transactions";

@@ -13,12 +13,12 @@ import {
   currentNumber,
   DAY_MS,
   downloadHash,
+  freshProject,
   outcome,
   PART,
   reread,
   sha256,
   shortWav,
-  skipEncoding,
   wavOfParts,
 } from "./support";
 
@@ -29,10 +29,7 @@ let me: Account;
 let projectId: string;
 
 beforeEach(async () => {
-  vi.restoreAllMocks();
-  skipEncoding(server.ctx);
-  me = await server.signUp();
-  projectId = (await me.createProject()).id;
+  ({ me, projectId } = await freshProject(server));
 });
 
 async function later(ms: number) {

@@ -10,13 +10,13 @@ import { derivedKey } from "../mediaKeys";
 import {
   DAY_MS,
   downloadHash,
+  freshProject,
   originalKeyOf,
   outcome,
   PART,
   reread,
   sha256,
   shortWav,
-  skipEncoding,
 } from "./support";
 
 const server = useTestServer({ env: { LOG_LEVEL: "silent" } });
@@ -25,9 +25,7 @@ let me: Account;
 let projectId: string;
 
 beforeEach(async () => {
-  vi.restoreAllMocks();
-  me = await server.signUp();
-  projectId = (await me.createProject()).id;
+  ({ me, projectId } = await freshProject(server));
 });
 
 it.each([
@@ -35,7 +33,6 @@ it.each([
   ['12" café %41.wav', '12" café %41.wav'],
   ["../AC/DC\\x\r\nSet-Cookie: a=b.wav", ".._AC_DC_x__Set-Cookie: a=b.wav"],
 ])("downloads %j exactly, under a harmless name", async (typed, saved) => {
-  skipEncoding(server.ctx);
   const version = await me.upload(projectId, wav, typed);
   expect(version.fileName).toBe(typed);
   const { body, headers } = await server.nobody.send<Buffer>(
@@ -49,7 +46,6 @@ it.each([
 });
 
 it("streams by range, without naming the file", async () => {
-  skipEncoding(server.ctx);
   const { audioUrl } = await me.upload(projectId, wav);
   const { status, body, headers } = await server.nobody.send<Buffer>(
     "GET",
@@ -63,6 +59,7 @@ it("streams by range, without naming the file", async () => {
 });
 
 it("makes playback and data-saver copies, and makes them again if they go", async () => {
+  vi.restoreAllMocks();
   const file = synthesizeWav({ seconds: 0.2, bitDepth: 32 });
   const uploaded = await me.upload(projectId, file);
   await server.jobsDone();
@@ -85,7 +82,6 @@ describe("a damaged original", () => {
   let key: string;
 
   beforeEach(async () => {
-    skipEncoding(server.ctx);
     version = await me.upload(projectId, wav);
     key = await originalKeyOf(server.ctx, version);
     await server.jobsDone();

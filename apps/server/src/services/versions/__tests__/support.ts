@@ -8,6 +8,7 @@ import { VERSION_LIMITS, type Version } from "@mixver/contract/versions";
 import type { ApiClient } from "@mixver/testkit/client";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
+import type { TestServer } from "../../../__tests__/harness";
 import type { Context } from "../../../context";
 import { findVersion } from "../../../repos/versions";
 
@@ -38,6 +39,14 @@ export function skipEncoding(ctx: Context) {
   return vi
     .spyOn(ctx.decoder, "writeDataSaverCopy")
     .mockImplementation((_source, target) => writeFile(target, "aac"));
+}
+
+/** A new account with one project. Earlier spies go, and encoding is skipped. */
+export async function freshProject(server: TestServer) {
+  vi.restoreAllMocks();
+  skipEncoding(server.ctx);
+  const me = await server.signUp();
+  return { me, projectId: (await me.createProject()).id };
 }
 
 export async function originalKeyOf(ctx: Context, { id }: Version) {
