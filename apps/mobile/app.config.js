@@ -7,8 +7,9 @@ const { colors } = requireTypeScript("@mixver/theme/colors", __filename);
 
 const APP_ID = "app.mixver";
 // The base path would also prefix the phones' assets and links.
-const isWebExport =
-  process.argv.includes("export") && process.argv.includes("web");
+const isWebExport = /\bexport\b.*[ =]web\b/.test(
+  process.argv.slice(2).join(" "),
+);
 
 /** @type {import("expo/config").ExpoConfig} */
 module.exports = {

@@ -28,4 +28,5 @@ jest.mock("expo-crypto", () => ({
 }));
 jest.mock(
   "react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings",
+  () => ({ installUIRuntimeBindings() {} }),
 );

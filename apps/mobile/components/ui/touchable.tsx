@@ -22,7 +22,7 @@ export function Touchable({
       onPress={() => void press().catch(toastError)}
       className={mergeClasses(
         "min-h-touch min-w-touch active:opacity-60",
-        props.disabled ? "opacity-40" : "web:hover:opacity-85",
+        props.disabled ? "opacity-40" : "web:hover:brightness-110",
         className,
       )}
       {...props}
