@@ -1,6 +1,6 @@
 import type { KWeighting } from "./kWeighting";
 
-export type Samples = Float32Array | Int16Array;
+export type Samples = Float64Array | Int16Array;
 
 // Left to decay, the state turns denormal, which makes silence slow to filter.
 const NEGLIGIBLE = 1e-30;

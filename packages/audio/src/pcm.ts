@@ -11,33 +11,44 @@ export const SAMPLE_BYTES: Record<PcmEncoding, number> = {
 export function decodePcm(
   bytes: Uint8Array,
   encoding: PcmEncoding,
-  room: Float32Array,
-): Float32Array {
+  room: Float64Array,
+): Float64Array {
   const samples = room.subarray(0, bytes.length / SAMPLE_BYTES[encoding]);
-  DECODERS[encoding](bytes, samples);
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  DECODERS[encoding](view, samples);
   return samples;
 }
 
+// A loop each, so that the compiler sees one kind of read in it.
 const DECODERS: Record<
   PcmEncoding,
-  (bytes: Uint8Array, samples: Float32Array) => void
+  (view: DataView, samples: Float64Array) => void
 > = {
-  s16(bytes, samples) {
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  s16(view, samples) {
     for (let index = 0; index < samples.length; index++) {
       samples[index] = view.getInt16(index * 2, true) / 0x8000;
     }
   },
-  s24(bytes, samples) {
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-    if (samples.length === 0) return;
-    // One 32-bit read per sample; the byte too many is shifted out.
-    samples[0] = ((view.getInt8(2) << 16) | view.getUint16(0, true)) / 0x800000;
-    for (let index = 1; index < samples.length; index++) {
-      samples[index] = (view.getInt32(index * 3 - 1, true) >> 8) / 0x800000;
+  s24(view, samples) {
+    let index = 0;
+    // Four samples lie in three words, so they take three reads.
+    for (let at = 0; index + 4 <= samples.length; index += 4, at += 12) {
+      const first = view.getInt32(at, true);
+      const second = view.getInt32(at + 4, true);
+      const third = view.getInt32(at + 8, true);
+      samples[index] = ((first << 8) >> 8) / 0x800000;
+      samples[index + 1] = (((second << 16) >> 8) | (first >>> 24)) / 0x800000;
+      samples[index + 2] = (((third << 24) >> 8) | (second >>> 16)) / 0x800000;
+      samples[index + 3] = (third >> 8) / 0x800000;
+    }
+    for (; index < samples.length; index++) {
+      const high = view.getInt8(index * 3 + 2) << 16;
+      samples[index] = (high | view.getUint16(index * 3, true)) / 0x800000;
     }
   },
-  f32(bytes, samples) {
-    new Uint8Array(samples.buffer, samples.byteOffset).set(bytes);
+  f32(view, samples) {
+    for (let index = 0; index < samples.length; index++) {
+      samples[index] = view.getFloat32(index * 4, true);
+    }
   },
 };

@@ -14,7 +14,7 @@ export class PeakCollector {
     this.bucketSamples = channels;
   }
 
-  push(samples: Float32Array): void {
+  push(samples: Float64Array): void {
     for (let start = 0; start < samples.length;) {
       const end = Math.min(
         samples.length,
@@ -46,7 +46,7 @@ export class PeakCollector {
 }
 
 function highestMagnitude(
-  samples: Float32Array,
+  samples: Float64Array,
   start: number,
   end: number,
 ): number {

@@ -106,7 +106,7 @@ it("has no loudness for silence, under the gate or under 400 ms", () => {
 it("finds a negative peak, and one above 0 dBFS", () => {
   expectWithin(
     0.001,
-    meterOf([Float32Array.of(0.1, -2)]).read().peakDbfs,
+    meterOf([Float64Array.of(0.1, -2)]).read().peakDbfs,
     6.0206,
   );
 });

@@ -8,7 +8,7 @@ export function render(
   signal,
   { sampleRate = 48_000, channels = 2 } = {},
 ) {
-  const samples = new Float32Array(Math.round(seconds * sampleRate) * channels);
+  const samples = new Float64Array(Math.round(seconds * sampleRate) * channels);
   for (let index = 0; index < samples.length; index++) {
     samples[index] = signal(
       Math.floor(index / channels) / sampleRate,

@@ -44,7 +44,7 @@ it("turns time into position and back, within the song", () => {
 it.each([4, 1000, 1_000_003])(
   "puts a click where it sounds in %i frames",
   (frames) => {
-    const samples = new Float32Array(frames * 2).fill(0.2);
+    const samples = new Float64Array(frames * 2).fill(0.2);
     samples[2 * Math.floor(frames * 0.7504) + 1] = -3;
     const collector = new PeakCollector(2);
     for (let at = 0; at < samples.length; at += 7002)

@@ -1,5 +1,5 @@
 import { execFile, spawn } from "node:child_process";
-import { setPriority } from "node:os";
+import { getPriority, setPriority } from "node:os";
 import { resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -22,8 +22,6 @@ const COMMANDS: Record<Decoder["engine"], [string, ...string[]]> = {
   ffmpeg: ["ffmpeg"],
   wasm: [
     process.execPath,
-    // A job uses a sliver of the 31 MB; compiling all of it takes seconds.
-    "--wasm-lazy-compilation",
     fileURLToPath(new URL("./wasmFfmpeg.js", import.meta.url)),
   ],
 };
@@ -42,7 +40,7 @@ const FILE_FAULTS: [RegExp, BadAudioKind][] = [
 ];
 const SYSTEM_FAULT = /no space left|cannot allocate|input\/output error|quota/i;
 const LOG_CHARACTERS = 8000;
-const LOW_PRIORITY = 15;
+const BACKGROUND_NICENESS = 5;
 
 export function hasSystemFfmpeg(): Promise<boolean> {
   return new Promise((answer) => {
@@ -66,16 +64,17 @@ export async function* runFfmpeg(
     signal: job.signal,
     killSignal: "SIGKILL",
   });
-  if (job.isBackground && child.pid) setPriority(child.pid, LOW_PRIORITY);
-
   let log = "";
   let failure: Error | undefined;
-  child.stderr.on("data", (text: Buffer) => {
-    if (log.length < LOG_CHARACTERS) log += text.toString();
-  });
   child.on("error", (error) => (failure = error));
   const closed = new Promise((done) => child.once("close", done));
   try {
+    child.stderr.on("data", (text: Buffer) => {
+      if (log.length < LOG_CHARACTERS) log += text.toString();
+    });
+    if (job.isBackground && child.pid) {
+      setPriority(child.pid, Math.max(getPriority(), BACKGROUND_NICENESS));
+    }
     yield* child.stdout;
     await closed;
   } finally {

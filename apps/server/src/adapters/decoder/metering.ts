@@ -59,7 +59,7 @@ async function writeScaled(
 
 /** Fills `scaled`, and returns the highest magnitude in `samples`. */
 function quantize(
-  samples: Float32Array,
+  samples: Float64Array,
   fullScale: number,
   scaled: Int16Array,
 ): number {

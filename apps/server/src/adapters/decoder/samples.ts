@@ -12,7 +12,7 @@ import { DECODER_LIMITS } from "./limits";
 export interface SampleBlock {
   layout: Required<StreamLayout>;
   /** Whole interleaved frames, good until the next block is asked for. */
-  samples: Float32Array;
+  samples: Float64Array;
 }
 
 // Small enough that metering one holds the event loop for about a millisecond.
@@ -39,7 +39,7 @@ export async function* readSamples(
 
   let layout = plainPcm?.layout;
   let pending: Buffer = Buffer.alloc(0);
-  let room = new Float32Array(0);
+  let room = new Float64Array(0);
   for await (const chunk of chunks) {
     pending = pending.length > 0 ? Buffer.concat([pending, chunk]) : chunk;
     if (!layout) {
@@ -51,7 +51,8 @@ export async function* readSamples(
     checkLayout(layout);
     const frameBytes = layout.channels * SAMPLE_BYTES[encoding];
     const whole = pending.length - (pending.length % frameBytes);
-    if (room.length < whole / 2) room = new Float32Array(whole);
+    const count = whole / SAMPLE_BYTES[encoding];
+    if (room.length < count) room = new Float64Array(count + layout.channels);
     yield {
       layout,
       samples: decodePcm(pending.subarray(0, whole), encoding, room),
