@@ -1,0 +1,62 @@
+import { join } from "node:path";
+import Database from "better-sqlite3";
+
+import type { ArtAllowance } from "@mixver/contract/art";
+import type { Project } from "@mixver/contract/projects";
+
+import { expectAccessible } from "./support/accessibility";
+import { expect, test } from "./support/fixtures";
+
+// West of Greenwich, where the reset date could slip to the day before.
+test.use({ locale: "en-GB", timezoneId: "America/Los_Angeles" });
+
+test("acceptance check 8: after the 20th generation, Generate is disabled and the reset date shows", async ({
+  account,
+  openApp,
+  server,
+  context,
+}) => {
+  const project = await account.createProject();
+  const database = new Database(join(server.dataDir, "mixver.db"));
+  database
+    .prepare("UPDATE users SET art_allowance_used = 19 WHERE id = ?")
+    .run(account.user.id);
+  database.close();
+
+  const page = await openApp(`/project/${project.id}`);
+  const button = (name: string | RegExp) =>
+    page.getByRole("button", { name, exact: true });
+  const prompt = page.getByLabel("Describe the cover");
+  await button("Project options").click();
+  await button("Generate artwork").click();
+  await expect(page.getByText("1 of 20 generations left")).toBeVisible();
+  await expect(page.getByText("procedural, not AI")).toBeVisible();
+
+  await prompt.fill("x".repeat(401));
+  await button("Generate").click();
+  await expect(page.getByText("at most 400 characters")).toBeVisible();
+
+  await prompt.fill("Neon city in the rain, pink and blue");
+  await context.setOffline(true);
+  await expect(page.getByText("Generating needs a connection")).toBeVisible();
+  await expect(button("Generate")).toBeDisabled();
+  await context.setOffline(false);
+
+  await button("Generate").click();
+  await expect(button(/^Preview concept/)).toHaveCount(4);
+  await expectAccessible(page);
+  await button("Preview concept 2").click();
+  await button("Apply").click();
+  await expect(page.getByText("Artwork applied")).toBeVisible();
+  const { artworkUrl } = await account.get<Project>(`/projects/${project.id}`);
+  expect(artworkUrl).not.toBeNull();
+
+  await page.reload();
+  const { resetsOn } = await account.get<ArtAllowance>("/art/allowance");
+  await expect(
+    page.getByText(new RegExp(`reset on 1 \\w+ ${resetsOn.slice(0, 4)}`)),
+  ).toBeVisible();
+  await expect(page.getByText("0 of 20 generations left")).toBeVisible();
+  await expect(button("Generate")).toBeDisabled();
+  await expect(button(/^Preview concept/)).toHaveCount(4);
+});
