@@ -2,6 +2,8 @@ import { Platform } from "react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { portableName } from "@mixver/contract/fileNames";
+
 import { onSignOut } from "@/lib/account/lifecycle";
 import { newId } from "@/lib/newId";
 
@@ -27,7 +29,7 @@ export async function saveDownload(
     const folder = new Directory(downloads(), newId());
     folder.create({ intermediates: true });
     // The library leaves [ ] | and ^ unescaped, which Android's URI parser refuses.
-    const name = encodeURIComponent(fileName.replaceAll("/", "_"));
+    const name = encodeURIComponent(portableName(fileName));
     const file = new File(`${folder.uri.replace(/\/$/, "")}/${name}`);
     await File.downloadFileAsync(url, file, {
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
