@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { router, useLocalSearchParams } from "expo-router";
 
@@ -11,15 +11,20 @@ import { PagedList } from "@/components/ui/pagedList";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { QueryState } from "@/components/ui/states";
-import { DropOverlay, UploadPanel } from "@/components/uploads/uploadPanel";
+import {
+  DropOverlay,
+  UploadButton,
+  UploadNotices,
+} from "@/components/uploads/uploadPanel";
 import { ExportButton } from "@/components/versions/exportButton";
 import { useFileDrop } from "@/hooks/useFileDrop";
+import { hasStatus } from "@/lib/api/apiError";
 import { itemsOf } from "@/lib/api/paging";
 import { useProject } from "@/lib/api/projects";
 import { gapsOf, useProjectVersions } from "@/lib/api/versions";
 import type { PickedAudio } from "@/lib/upload/audioFile";
-import { uploadFiles } from "@/lib/upload/commands";
-import { historyOf } from "@/lib/versions/history";
+import { dropStoppedUploads, uploadFiles } from "@/lib/upload/commands";
+import { historyOf, type HistoryEntry } from "@/lib/versions/history";
 import { toastError } from "@/stores/prompts";
 import { useUploads } from "@/stores/uploads";
 import { HistoryRow } from "./historyRow";
@@ -47,28 +52,27 @@ function History({
     versions.filter(({ uploadStatus }) => uploadStatus === "ready").length > 1;
 
   const header = (
-    <View className="gap-5 pb-4 pt-2">
+    <View className="gap-4 pb-3 pt-2">
       <ProjectHeader project={project} />
       <ProjectPlayActions project={project} />
       <Section
         title="Versions"
         action={
-          canCompare && (
-            <Button
-              label="Compare"
-              icon="repeat"
-              variant="outline"
-              size="small"
-              onPress={() => router.push(`/project/${project.id}/compare`)}
-            />
-          )
+          <View className="flex-row gap-2">
+            {canCompare && (
+              <Button
+                label="Compare"
+                icon="repeat"
+                variant="outline"
+                size="small"
+                onPress={() => router.push(`/project/${project.id}/compare`)}
+              />
+            )}
+            <UploadButton onFiles={upload} />
+          </View>
         }
       >
-        <UploadPanel
-          onFiles={upload}
-          refusals={refusals}
-          onDismiss={() => setRefusals([])}
-        />
+        <UploadNotices refusals={refusals} onDismiss={() => setRefusals([])} />
       </Section>
     </View>
   );
@@ -86,8 +90,9 @@ function History({
 
   return (
     <>
-      <PagedList
-        query={query as never}
+      <PagedList<HistoryEntry>
+        query={query}
+        getItemType={({ kind }) => kind}
         items={entries}
         header={header}
         footer={entries.length > 0 ? footer : undefined}
@@ -102,7 +107,7 @@ function History({
           icon: "layers",
           title: "No versions yet",
           message:
-            "Upload a bounce and it becomes v1. Each one after it gets the next number, and all of them are kept.",
+            "Upload a WAV, AIFF, MP3, M4A or FLAC bounce and it becomes v1. Each one after it gets the next number, and all are kept.",
         }}
       />
       {isDragging && <DropOverlay nextNumber={project.nextVersionNumber} />}
@@ -115,12 +120,12 @@ export function ProjectScreen(): ReactElement {
   const project = useProject(id);
   // Asked for here, so that the list does not wait for the project.
   const versions = useProjectVersions(id);
+  const isGone = hasStatus(project.error, 404);
+  useEffect(() => {
+    if (isGone) dropStoppedUploads(id);
+  }, [isGone, id]);
   return (
-    <Screen
-      title={project.data?.title ?? "Project"}
-      backTo="/projects"
-      scroll={false}
-    >
+    <Screen title="Project" backTo="/projects" scroll={false}>
       <QueryState query={project}>
         {(data) => <History project={data} query={versions} />}
       </QueryState>

@@ -11,31 +11,41 @@ import type { PickedAudio } from "@/lib/upload/audioFile";
 import { OFFLINE_MESSAGE } from "@/lib/upload/commands";
 import { pickAudio } from "@/lib/upload/pickAudio";
 
-export function UploadPanel({
+export function UploadButton({
   onFiles,
+}: {
+  onFiles: (files: PickedAudio[]) => Promise<void>;
+}): ReactElement {
+  return (
+    <Button
+      label="Upload"
+      aria-label="Upload version"
+      icon="upload"
+      size="small"
+      disabled={!useOnline()}
+      onPress={async () => onFiles(await pickAudio())}
+    />
+  );
+}
+
+/** What can be dropped, and why something was not or cannot be uploaded. */
+export function UploadNotices({
   refusals,
   onDismiss,
 }: {
-  onFiles: (files: PickedAudio[]) => Promise<void>;
-  /** Why files of the last batch were turned away. */
   refusals: string[];
   onDismiss: () => void;
 }): ReactElement {
-  const online = useOnline();
   return (
-    <View className="gap-3">
-      <View className="gap-4 md:flex-row md:items-center md:rounded-card md:border md:border-dashed md:border-unplayed md:p-4">
-        <Button
-          label="Upload version"
-          icon="upload"
-          disabled={!online}
-          onPress={async () => onFiles(await pickAudio())}
-        />
-        <Text variant="small" tone="muted" className="hidden flex-1 md:flex">
-          {listenForDrops && "Or drop bounces anywhere on this page.\n"}
-          WAV, AIFF, MP3, M4A or FLAC, up to 300 MB each.
-        </Text>
-      </View>
+    <>
+      {listenForDrops && (
+        <View className="hidden rounded-card border border-dashed border-unplayed p-3 md:flex">
+          <Text variant="small" tone="muted" className="text-center">
+            Drop bounces anywhere on this page: WAV, AIFF, MP3, M4A or FLAC, up
+            to 300 MB each.
+          </Text>
+        </View>
+      )}
       <OfflineNotice message={OFFLINE_MESSAGE} />
       {refusals.length > 0 && (
         <Notice
@@ -44,7 +54,7 @@ export function UploadPanel({
           action={{ label: "Dismiss", onPress: onDismiss }}
         />
       )}
-    </View>
+    </>
   );
 }
 

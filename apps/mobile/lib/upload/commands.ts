@@ -59,13 +59,17 @@ export async function uploadFiles(
   return refusals;
 }
 
-/** Goes on with all that an earlier run left unfinished. */
+/** Stopped ones too: they may have been finished or discarded elsewhere since. */
 export function resumeUploads(): void {
   for (const upload of useUploads.getState().uploads) {
-    // One that lacks its file may have been finished from elsewhere since.
-    if (!upload.problem || upload.problem.kind === "needsFile") {
-      runUpload({ ...upload, problem: null });
-    }
+    runUpload({ ...upload, problem: null });
+  }
+}
+
+/** For a deleted project. Its running uploads find that out by themselves. */
+export function dropStoppedUploads(projectId: string): void {
+  for (const upload of useUploads.getState().uploads) {
+    if (upload.problem && upload.projectId === projectId) dropUpload(upload.id);
   }
 }
 

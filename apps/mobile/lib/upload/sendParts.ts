@@ -40,8 +40,11 @@ export async function sendParts({
   signal: outerSignal,
   onProgress,
 }: Transfer): Promise<void> {
+  outerSignal.throwIfAborted();
   const ending = new AbortController();
-  const signal = AbortSignal.any([outerSignal, ending.signal]);
+  const { signal } = ending;
+  const stop = (): void => ending.abort();
+  outerSignal.addEventListener("abort", stop, { once: true });
   const range = (part: number): ByteRange =>
     rangeOf(part, partSize, upload.sizeBytes);
 
@@ -70,7 +73,7 @@ export async function sendParts({
   let watchdog: ReturnType<typeof setTimeout> | undefined;
   const keepAlive = (): void => {
     clearTimeout(watchdog);
-    watchdog = setTimeout(() => ending.abort(), STALL_MS);
+    watchdog = setTimeout(stop, STALL_MS);
   };
   let total = 0;
   const send = async (queue: typeof waiting): Promise<void> => {
@@ -112,9 +115,10 @@ export async function sendParts({
     );
     await send(finishing);
   } catch (error) {
-    throw ending.signal.aborted ? toApiError(error) : error;
+    // A stall counts as a lost connection.
+    throw signal.aborted ? toApiError(error) : error;
   } finally {
     clearTimeout(watchdog);
-    ending.abort();
+    stop();
   }
 }

@@ -1,4 +1,4 @@
-import { ApiError, messageOf } from "@/lib/api/apiError";
+import { ApiError, hasStatus, messageOf } from "@/lib/api/apiError";
 import type { Problem } from "@/stores/uploads";
 
 export const NEEDS_FILE: Problem = {
@@ -29,6 +29,15 @@ export function isWorthWaitingOut(error: unknown): boolean {
 
 export function hasCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+/** Its project was deleted, or another device finished or discarded it. */
+export function hasEndedElsewhere(error: unknown): boolean {
+  return (
+    hasStatus(error, 404) ||
+    hasCode(error, "already_ready") ||
+    hasCode(error, "not_damaged")
+  );
 }
 
 export function problemOf(error: unknown): Problem {

@@ -1,4 +1,3 @@
-import { hasStatus } from "@/lib/api/apiError";
 import { refresh } from "@/lib/api/queryClient";
 import { showChange, VERSION_VIEWS } from "@/lib/api/versionCache";
 import { releaseAudio } from "@/lib/device/heldAudio";
@@ -12,7 +11,11 @@ import {
   type Upload,
 } from "@/stores/uploads";
 import { pause } from "./pause";
-import { isWorthWaitingOut, problemOf } from "./uploadProblem";
+import {
+  hasEndedElsewhere,
+  isWorthWaitingOut,
+  problemOf,
+} from "./uploadProblem";
 import { open, settle, transfer } from "./uploadSteps";
 
 const FIRST_RETRY_MS = 500;
@@ -66,8 +69,7 @@ async function run(queued: Upload, signal: AbortSignal): Promise<void> {
     if (!signal.aborted) dropUpload(id);
   } catch (error) {
     if (signal.aborted) return;
-    // Its project was deleted, or it was discarded from another device.
-    if (hasStatus(error, 404)) dropUpload(id);
+    if (hasEndedElsewhere(error)) dropUpload(id);
     else saveUpload({ ...upload, problem: problemOf(error) });
     void refresh(...VERSION_VIEWS);
   }

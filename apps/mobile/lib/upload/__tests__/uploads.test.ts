@@ -1,0 +1,263 @@
+import { Directory, File, Paths } from "expo-file-system";
+import fc from "fast-check";
+
+import { VERSION_LIMITS } from "@mixver/contract/versions";
+
+import { refusal, SERVER_URL } from "@/__tests__/support/standInServer";
+import { accountDataLoaded } from "@/lib/account/accountData";
+import { runSignOutHooks } from "@/lib/account/lifecycle";
+import { checkConnection } from "@/lib/api/connection";
+import { heldAudio, toPickedAudio } from "@/lib/device/heldAudio";
+import { newId } from "@/lib/newId";
+import { accountKey, saveSession } from "@/stores/session";
+import { useUploadProgress, useUploads } from "@/stores/uploads";
+import {
+  continueWithFile,
+  discardUpload,
+  restartUpload,
+  resumeUploads,
+  retryUpload,
+  uploadFiles,
+} from "../commands";
+import { PARALLEL_PARTS, STALL_MS } from "../sendParts";
+import { standInUploads } from "./standInUploads";
+
+jest.mock("expo-crypto", () => ({
+  CryptoDigestAlgorithm: { SHA256: "SHA-256" },
+  digest: async (_algorithm, bytes) =>
+    require("node:crypto").createHash("sha256").update(bytes).digest(),
+  getRandomBytes: (count) => require("node:crypto").randomBytes(count),
+}));
+
+const song = { id: "song", title: "Night Drive" };
+const BOUNCE = "RIFF....WAVEfmt and five more parts";
+let remote;
+let account;
+
+const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+const queued = () => useUploads.getState().uploads;
+const progress = () => useUploadProgress.getState()[queued()[0].id];
+
+/** A file as the picker leaves it: a copy in the cache. */
+function picked(name, text = BOUNCE) {
+  const copy = new File(Paths.cache, newId());
+  copy.writeSync(text);
+  return toPickedAudio({ name, uri: copy.uri });
+}
+
+async function signIn(as) {
+  saveSession({ serverUrl: SERVER_URL, account: as });
+  await accountDataLoaded();
+  await pass();
+}
+
+async function upload(...files) {
+  const refusals = await uploadFiles(song, files);
+  await pass();
+  return refusals;
+}
+
+/** Uploads until the connection goes, with the last part still to send. */
+async function uploadAllButLastPart() {
+  remote.intercept = async (part) => {
+    if (part === 9) throw new Error("Connection reset");
+  };
+  await upload(picked("Song.wav"));
+  remote.intercept = async () => {};
+  remote.sent.length = 0;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  remote = standInUploads();
+  account = { userId: newId(), email: "robin@example.com", token: "secret" };
+  await signIn(account);
+});
+
+afterEach(async () => {
+  await signIn(null);
+  jest.restoreAllMocks();
+});
+
+test("files take numbers in natural order, arrive whole and are let go", async () => {
+  await upload(
+    picked("v10.wav", "ten"),
+    picked("v2.wav"),
+    picked("V1.AIF", "one!"),
+  );
+
+  expect(remote.versions.map(({ fileName }) => fileName)).toEqual([
+    "V1.AIF",
+    "v2.wav",
+    "v10.wav",
+  ]);
+  expect([1, 2, 3].map(remote.audioOf)).toEqual(["one!", BOUNCE, "ten"]);
+  expect(remote.mostInFlight).toBeLessThanOrEqual(PARALLEL_PARTS);
+  expect(queued()).toEqual([]);
+  expect(heldAudio(remote.versions[1].id)).toBeNull();
+  expect(Paths.cache.list()).toEqual([]);
+});
+
+test("a refusal takes no number, and names the file and the cause", async () => {
+  const sized = (name, size) => ({ ...picked(name), size });
+  const refusals = await upload(
+    sized("a.wav", VERSION_LIMITS.fileBytes + 1),
+    picked("b.ogg"),
+    picked("c.wav", ""),
+    { ...picked("d.wav"), hold: () => Promise.reject(new Error("No space.")) },
+    picked("e.wav"),
+  );
+
+  expect(refusals).toEqual([
+    "“a.wav” was not uploaded. A file can be at most 300 MB.",
+    expect.stringMatching(/“b.ogg”.*Only WAV/),
+    "“c.wav” was not uploaded. The file is empty.",
+    "“d.wav” was not uploaded. No space.",
+  ]);
+  expect(remote.versions).toMatchObject([{ number: 1, fileName: "e.wav" }]);
+});
+
+test("an upload cannot start offline, but one under way waits and goes on", async () => {
+  await uploadAllButLastPart();
+  remote.server.reachable = false;
+  await checkConnection();
+  await expect(upload(picked("Later.wav"))).rejects.toThrow("offline");
+  await pass(3_600_000);
+  expect(progress()).toMatchObject({ phase: "waiting" });
+
+  remote.server.reachable = true;
+  await checkConnection();
+  await pass();
+  expect(remote.sent).toEqual(["1:9"]);
+  expect(remote.versions).toMatchObject([{ uploadStatus: "ready" }]);
+});
+
+test("it goes on after a restart, even if the app's container has moved", async () => {
+  await uploadAllButLastPart();
+  await signIn(null);
+  expect(queued()).toEqual([]);
+  const container = new Directory("file:///another-container/Documents");
+  container.create({ intermediates: true });
+  await new Directory(Paths.document, "uploads").move(container);
+  jest.spyOn(Paths, "document", "get").mockReturnValue(container);
+
+  await signIn(account);
+  resumeUploads();
+  await pass();
+
+  expect(remote.sent).toEqual(["1:9"]);
+  expect(remote.audioOf(1)).toBe(BOUNCE);
+});
+
+test.each([
+  ["one byte", "Song.wav", BOUNCE.replace("five", "fiVe")],
+  ["its size", "Song.wav", `${BOUNCE}!`],
+  ["its name", "Song 2.wav", BOUNCE],
+])(
+  "a file that differs in %s is never joined on",
+  async (_what, name, text) => {
+    await uploadAllButLastPart();
+    await continueWithFile(queued()[0], picked(name, text));
+    await pass(60_000);
+    expect(queued()).toMatchObject([{ problem: { kind: "differentFile" } }]);
+    expect(remote.sent).toEqual([]);
+
+    restartUpload(queued()[0]);
+    await pass();
+    expect(remote.versions).toMatchObject([{ number: 1, fileName: name }]);
+    expect(remote.audioOf(1)).toBe(text);
+  },
+);
+
+test("the finishing part waits until every other one is acknowledged", async () => {
+  let release;
+  remote.intercept = (part) =>
+    part === 2 ? new Promise((resolve) => (release = resolve)) : undefined;
+  await upload(picked("Song.wav"));
+  expect(remote.sent).toHaveLength(7);
+  release();
+  await pass();
+  expect(remote.sent.slice(-2)).toEqual(["1:2", "1:9"]);
+});
+
+test("a connection that hangs is given up and tried again", async () => {
+  remote.intercept = (_part, { signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
+  await upload(picked("Song.wav"));
+  remote.intercept = async () => {};
+  await pass(STALL_MS - 1);
+  expect(remote.sent).toEqual([]);
+  await pass(1000);
+  expect(remote.audioOf(1)).toBe(BOUNCE);
+});
+
+test("a full disk says so, keeps the file, and Retry keeps the number", async () => {
+  remote.intercept = async () =>
+    refusal(507, "The server's disk is nearly full.");
+  await upload(picked("Song.wav"));
+  expect(queued()[0].problem).toEqual({
+    kind: "failed",
+    message: "The server's disk is nearly full.",
+  });
+
+  remote.intercept = async () => {};
+  retryUpload(queued()[0]);
+  await pass();
+  expect(remote.versions).toMatchObject([{ number: 1, uploadStatus: "ready" }]);
+});
+
+test("Discard stops the upload, tells the server and frees the file", async () => {
+  await uploadAllButLastPart();
+  const [{ id }] = queued();
+  await discardUpload(queued()[0]);
+  await pass(60_000);
+
+  expect(remote.server.calls).toContain(`POST /versions/${id}/discard`);
+  expect([queued(), remote.sent, heldAudio(id)]).toEqual([[], [], null]);
+});
+
+test("an upload whose project was deleted is forgotten", async () => {
+  await uploadAllButLastPart();
+  const [{ id }] = queued();
+  remote.server.routes = {};
+  await pass(60_000);
+  expect([queued(), heldAudio(id)]).toEqual([[], null]);
+});
+
+test("signing out removes the account's held files", async () => {
+  await uploadAllButLastPart();
+  const [{ id }] = queued();
+  expect(heldAudio(id)).not.toBeNull();
+  await runSignOutHooks(accountKey());
+  expect(heldAudio(id)).toBeNull();
+});
+
+test("whatever fails on the way, each file arrives once and whole", async () => {
+  const fault = fc.constantFrom(null, null, null, "reset", 500, 503, 408, 429);
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.string({ minLength: 1, maxLength: 30, size: "max" }), {
+        minLength: 1,
+        maxLength: 3,
+      }),
+      fc.array(fault, { maxLength: 20, size: "max" }),
+      async (texts, faults) => {
+        remote = standInUploads();
+        const toCome = [...faults];
+        remote.intercept = async () => {
+          const next = toCome.shift();
+          if (next === "reset") throw new Error("Connection reset");
+          return next && refusal(next, "Later.");
+        };
+        await upload(...texts.map((text, at) => picked(`${at}.wav`, text)));
+        await pass(600_000);
+
+        expect(
+          remote.versions.map(({ number }) => remote.audioOf(number)),
+        ).toEqual(texts);
+        expect(queued()).toEqual([]);
+      },
+    ),
+    { seed: 7, numRuns: 20 },
+  );
+});
