@@ -1,43 +1,25 @@
-import { useEffect, useEffectEvent, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useIsFocused } from "expo-router";
 
 import { formatTime } from "@mixver/audio/time";
 import type { Version } from "@mixver/contract/versions";
 
-import { IconButton } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { PlayToggle } from "@/components/ui/playToggle";
 import { Screen } from "@/components/ui/screen";
 import { Segments } from "@/components/ui/segments";
 import { Text } from "@/components/ui/text";
 import { Switch } from "@/components/ui/toggles";
-import {
-  useComparison,
-  useComparisonPlayhead,
-  type ComparisonControls,
-} from "@/hooks/useComparison";
+import { useComparison, useComparisonPlayhead } from "@/hooks/useComparison";
 import { listenForShortcuts } from "@/lib/device/shortcuts";
 import { describeDifferences } from "@/lib/versions/differences";
 import type { Side } from "@/stores/comparisonStore";
 import { LoopControls } from "./loopControls";
 import { SideCard } from "./sideCard";
+import { useCarryOver } from "./useCarryOver";
+import { useShortcuts } from "./useShortcuts";
 
 const SIDES = ["a", "b"] as const;
-
-function useShortcuts({ side, switchTo, toggle }: ComparisonControls): void {
-  const isFocused = useIsFocused();
-  const press = useEffectEvent((key: string): boolean => {
-    if (key === "a" || key === "b") switchTo(key);
-    else if (key === "x") switchTo(side === "a" ? "b" : "a");
-    else if (key === " ") toggle();
-    else return false;
-    return true;
-  });
-  useEffect(
-    () => (isFocused ? listenForShortcuts?.((key) => press(key)) : undefined),
-    [isFocused],
-  );
-}
 
 function Clock(): ReactElement {
   return <Text variant="figure">{formatTime(useComparisonPlayhead())}</Text>;
@@ -53,6 +35,7 @@ export function CompareDeck({
 }): ReactElement {
   const { a, b } = pair;
   const comparison = useComparison(a, b);
+  useCarryOver(comparison, `${a.id}/${b.id}`);
   useShortcuts(comparison);
   const longestSec = Math.max(a.durationSec ?? 0, b.durationSec ?? 0);
   const difference =
@@ -62,13 +45,7 @@ export function CompareDeck({
 
   const transport = (
     <View className="flex-row items-center gap-3">
-      <IconButton
-        label={comparison.isPlaying ? "Pause" : "Play"}
-        icon={comparison.isPlaying ? "pause" : "play"}
-        variant="primary"
-        className="size-14"
-        onPress={comparison.toggle}
-      />
+      <PlayToggle playing={comparison.isPlaying} onPress={comparison.toggle} />
       <Clock />
       <View className="flex-1">
         <Segments

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 
 import type { Version } from "@mixver/contract/versions";
 
 import { Screen } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
 import { EmptyState, Loading, QueryState } from "@/components/ui/states";
+import { useSetParams } from "@/hooks/useSetParams";
 import { itemsOf } from "@/lib/api/paging";
 import { useProjectVersions } from "@/lib/api/versions";
 import { isPlayable, neighbourOf } from "@/lib/versions/comparing";
@@ -16,6 +17,7 @@ import { VersionPicker } from "./versionPicker";
 /** `?a=` and `?b=` name the versions; by default, the newest two. */
 export function CompareScreen(): ReactElement {
   const params = useLocalSearchParams<{ id: string; a?: string; b?: string }>();
+  const setParams = useSetParams();
   const query = useProjectVersions(params.id);
   const [choosing, setChoosing] = useState<Side | null>(null);
 
@@ -38,8 +40,8 @@ export function CompareScreen(): ReactElement {
   // Once found, the pair is pinned, so that a new upload cannot change it mid-listen.
   const [aId, bId] = needsOlder ? [] : [a?.id, b?.id];
   useEffect(() => {
-    if (aId && bId) router.setParams({ a: aId, b: bId });
-  }, [aId, bId]);
+    if (aId && bId) setParams({ a: aId, b: bId });
+  }, [aId, bId, setParams]);
 
   if (!a || !b || needsOlder) {
     return (
@@ -67,7 +69,7 @@ export function CompareScreen(): ReactElement {
     // Picking the other side's version swaps the two.
     const otherId = pair[other].id === id ? pair[side].id : pair[other].id;
     setChoosing(null);
-    router.setParams({ [side]: id, [other]: otherId });
+    setParams({ [side]: id, [other]: otherId });
   };
   return (
     <>

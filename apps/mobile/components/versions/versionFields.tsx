@@ -1,28 +1,17 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ValidationError } from "yup";
 
-import {
-  defaultLabel,
-  STAGES,
-  type Stage,
-  type Version,
-} from "@mixver/contract/versions";
+import { defaultLabel, type Version } from "@mixver/contract/versions";
 
-import { CatalogOffer } from "@/components/catalog/catalogOffer";
 import { Section } from "@/components/ui/section";
-import { Segments } from "@/components/ui/segments";
 import { Text } from "@/components/ui/text";
 import { useOnline } from "@/lib/api/connection";
-import { changeStage } from "@/lib/versions/actions";
 import { patchOf, useDrafts } from "@/lib/versions/drafts";
 import { useOutbox } from "@/stores/outbox";
 import { DraftInput } from "./draftInput";
 
-const FEWEST_LINES = 4;
-const MOST_LINES = 16;
-
-const linesFor = (text: string): number =>
-  Math.max(FEWEST_LINES, Math.min(text.split("\n").length + 1, MOST_LINES));
+/** A phone's text box grows with its text by itself. */
+const GROWING = "web:[field-sizing:content]";
 
 function SaveState({ versionId }: { versionId: string }): ReactElement {
   const online = useOnline();
@@ -47,19 +36,8 @@ function SaveState({ versionId }: { versionId: string }): ReactElement {
 }
 
 export function VersionFields({ version }: { version: Version }): ReactElement {
-  const [offersCatalog, setOffersCatalog] = useState(false);
-  const choose = async (stage: Stage): Promise<void> => {
-    await changeStage(version, stage);
-    setOffersCatalog(stage === "Released");
-  };
   return (
     <Section title="Details" action={<SaveState versionId={version.id} />}>
-      <Segments
-        label="Stage"
-        options={STAGES}
-        value={version.stage}
-        onChange={choose}
-      />
       <DraftInput
         version={version}
         field="label"
@@ -73,7 +51,7 @@ export function VersionFields({ version }: { version: Version }): ReactElement {
         label="Change log"
         placeholder="What changed? The first line shows in the history."
         multiline
-        numberOfLines={linesFor(version.changeLog)}
+        className={GROWING}
       />
       <DraftInput
         version={version}
@@ -81,12 +59,7 @@ export function VersionFields({ version }: { version: Version }): ReactElement {
         label="Notes"
         placeholder="Only you can see these."
         multiline
-        numberOfLines={linesFor(version.notes)}
-      />
-      <CatalogOffer
-        version={version}
-        visible={offersCatalog}
-        onClose={() => setOffersCatalog(false)}
+        className={GROWING}
       />
     </Section>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { View } from "react-native";
-import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 
 import { formatTime } from "@mixver/audio/time";
 import type { Version } from "@mixver/contract/versions";
@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { Waveform } from "@/components/waveform/waveform";
 import { useCommentMarkers } from "@/hooks/useCommentMarkers";
 import { usePlayback, usePlayhead } from "@/hooks/usePlayback";
+import { useSetParams } from "@/hooks/useSetParams";
 import { usePeaks } from "@/lib/api/versions";
 import { playVersion, seekTo } from "@/lib/player/commands";
 import { describeChange, describeLoudness } from "@/lib/versions/differences";
@@ -50,11 +51,11 @@ function Clock({ version }: Props): ReactElement {
 /** Plays from the `?t=SECONDS` that a notification or a link brought. */
 function usePlayFromLink(version: Version): void {
   const { t } = useLocalSearchParams<{ t?: string }>();
-  const navigation = useNavigation<{ setParams(params: object): void }>();
+  const setParams = useSetParams();
   const play = useEffectEvent((fromSec: number) => {
     playVersion(version, { fromSec });
     // Spent, so that the same link works twice and a reload stays quiet.
-    navigation.setParams({ t: undefined });
+    setParams({ t: undefined });
   });
   useEffect(() => {
     if (t && Number.isFinite(Number(t))) play(Number(t));

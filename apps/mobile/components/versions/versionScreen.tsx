@@ -20,6 +20,7 @@ import { askToDelete } from "@/lib/versions/actions";
 import { DamageCard } from "./damageCard";
 import { DeletedActions } from "./deletedActions";
 import { FileFacts } from "./fileFacts";
+import { StagePicker } from "./stagePicker";
 import { VersionFields } from "./versionFields";
 import { VersionHeader } from "./versionHeader";
 import { VersionPlayer } from "./versionPlayer";
@@ -55,9 +56,10 @@ function ReadyVersion({ version }: Props): ReactElement {
         </View>
         <VersionPlayActions version={version} />
       </View>
-      <VersionFields version={version} />
+      <StagePicker version={version} />
       <CommentSection version={version} />
       <LinkSection version={version} />
+      <VersionFields version={version} />
       <FileFacts version={version} />
       <View className="gap-2 border-t border-border pt-6">
         <Button
@@ -84,6 +86,7 @@ function UnfinishedVersion({ version }: Props): ReactElement {
         <Text variant="strong">{version.fileName}</Text>
         <UnfinishedUpload version={version} />
       </Card>
+      <StagePicker version={version} />
       <VersionFields version={version} />
     </>
   );
