@@ -6,6 +6,7 @@ import {
 
 import { without } from "@/lib/outbox/cacheEditor";
 import { defineEdit } from "@/lib/outbox/defineEdit";
+import { cachedItems } from "./paging";
 import { showProjectChange } from "./projects";
 import {
   asCurrent,
@@ -17,7 +18,7 @@ import {
   type VersionRef,
   type VersionSummary,
 } from "./versionCache";
-import { listedVersions, versionKeys } from "./versions";
+import { versionKeys } from "./versions";
 
 export const editVersion = defineEdit<{
   version: VersionRef;
@@ -90,7 +91,9 @@ const queueDeletion = defineEdit<{
 
 /** Moves it to the project's Deleted versions. */
 export function deleteVersion(version: Version): Promise<void> {
-  const successor = listedVersions(versionKeys.list(version.projectId)).find(
+  const successor = cachedItems<Version>(
+    versionKeys.list(version.projectId),
+  ).find(
     ({ id, uploadStatus }) => id !== version.id && uploadStatus === "ready",
   );
   return queueDeletion({

@@ -16,7 +16,7 @@ import type {
 
 import { api, get } from "./client";
 import { homeKey } from "./home";
-import { itemsOf, pagedQuery, type Pages } from "./paging";
+import { cachedItems, pagedQuery, type Pages } from "./paging";
 import { queryClient } from "./queryClient";
 
 export const versionKeys = {
@@ -56,13 +56,6 @@ export function useDeletedVersions(
   );
 }
 
-/** The versions that the cached lists under `prefix` hold. */
-export function listedVersions(prefix: readonly string[]): Version[] {
-  return queryClient
-    .getQueriesData<Pages<Version>>({ queryKey: prefix })
-    .flatMap(([, pages]) => itemsOf(pages));
-}
-
 export function gapsOf(list: Pages<Version> | undefined): Gap[] {
   return list?.pages.flatMap((page) => (page as VersionPage).gaps) ?? [];
 }
@@ -78,7 +71,7 @@ export function useVersion(
     queryFn: ({ signal }) => fetchVersion(id, signal),
     initialData: () =>
       [
-        ...listedVersions(versionKeys.lists),
+        ...cachedItems<Version>(versionKeys.lists),
         ...(queryClient.getQueryData<HomeSummary>(homeKey)?.recentUploads ??
           []),
       ].find((version) => version.id === id),

@@ -1,0 +1,112 @@
+import { VERSION_LIMITS } from "@mixver/contract/versions";
+
+import { SERVER_URL, standInServer } from "@/__tests__/support/standInServer";
+import { accountDataLoaded } from "@/lib/account/accountData";
+import { checkConnection } from "@/lib/api/connection";
+import { cachedItems } from "@/lib/api/paging";
+import { projectKeys } from "@/lib/api/projects";
+import { queryClient } from "@/lib/api/queryClient";
+import { deleteVersion, restoreVersion } from "@/lib/api/versionEdits";
+import { versionKeys } from "@/lib/api/versions";
+import { newId } from "@/lib/newId";
+import { useOutbox } from "@/stores/outbox";
+import { saveSession } from "@/stores/session";
+import { changeStage } from "../actions";
+import { finishAllDrafts, saveDraft, typeDraft, useDrafts } from "../drafts";
+
+const version = (number, uploadStatus = "ready") => ({
+  id: `v${number}`,
+  projectId: "song",
+  number,
+  label: `Mix ${number}`,
+  stage: "Mix",
+  notes: "Old",
+  changeLog: "",
+  uploadStatus,
+  deletedAt: null,
+});
+const v3 = version(3);
+const patches = () =>
+  useOutbox.getState().waiting.map(({ request }) => request.body);
+const project = () => queryClient.getQueryData(projectKeys.detail("song"));
+const listed = () =>
+  cachedItems(versionKeys.list("song")).map(({ number }) => number);
+let account;
+
+async function signIn(as) {
+  saveSession({ serverUrl: SERVER_URL, account: as });
+  await accountDataLoaded();
+  await checkConnection();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  standInServer({}).reachable = false;
+  account = { userId: newId(), email: "robin@example.com", token: "secret" };
+  await signIn(account);
+  queryClient.setQueryData(projectKeys.detail("song"), {
+    id: "song",
+    currentVersionId: "v3",
+    currentVersion: v3,
+  });
+  queryClient.setQueryData(versionKeys.list("song"), {
+    pages: [
+      {
+        items: [version(4, "uploading"), v3, version(2), version(1)],
+        gaps: [],
+      },
+    ],
+  });
+});
+
+afterEach(() => signIn(null));
+
+test("each save sends one field, and says what text it started from", async () => {
+  typeDraft(v3, "notes", "Old, then");
+  typeDraft({ ...v3, notes: "Refetched meanwhile" }, "notes", "Old, then new");
+  await Promise.all([saveDraft("v3/notes"), saveDraft("v3/notes")]);
+  typeDraft(v3, "notes", "Newer");
+  typeDraft(v3, "label", "Mix 3");
+  await finishAllDrafts();
+
+  expect(patches()).toEqual([
+    { notes: "Old, then new", baseNotes: "Old" },
+    { notes: "Newer", baseNotes: "Old, then new" },
+  ]);
+  expect(useDrafts.getState().drafts).toEqual({});
+});
+
+test("text typed just before the app closed is sent at the next start", async () => {
+  typeDraft(v3, "changeLog", "Vox up");
+  await signIn(null);
+  await signIn(account);
+  await finishAllDrafts();
+  expect(patches()).toEqual([{ changeLog: "Vox up", baseChangeLog: "" }]);
+});
+
+test("text over the limit stays a draft, and is sent once it fits", async () => {
+  const full = "🎧".repeat(VERSION_LIMITS.notes);
+  typeDraft(v3, "notes", `${full}!`);
+  await finishAllDrafts();
+  expect(patches()).toEqual([]);
+  expect(useDrafts.getState().drafts["v3/notes"].text).toBe(`${full}!`);
+
+  typeDraft(v3, "notes", full);
+  await finishAllDrafts();
+  expect(patches()).toEqual([{ notes: full, baseNotes: "Old" }]);
+});
+
+test("offline, a card follows its current version's stage and no other's", async () => {
+  await changeStage(version(2), "Released");
+  expect(project().currentVersion.stage).toBe("Mix");
+  await changeStage(v3, "Master");
+  expect(project().currentVersion.stage).toBe("Master");
+  expect(patches()).toEqual([{ stage: "Released" }, { stage: "Master" }]);
+});
+
+test("offline, the highest ready version takes over, and keeps it after Restore", async () => {
+  await deleteVersion(v3);
+  expect([listed(), project().currentVersionId]).toEqual([[4, 2, 1], "v2"]);
+  await restoreVersion(v3);
+  expect([listed(), project().currentVersionId]).toEqual([[4, 3, 2, 1], "v2"]);
+});
