@@ -207,7 +207,7 @@ export const versionDeleteQuerySchema = object({
 });
 
 /** Text that a merge took past its limit can be edited, but cannot grow. */
-export function editLimit(limit: number, base = ""): number {
+function editLimit(limit: number, base = ""): number {
   return Math.max(limit, countCharacters(base));
 }
 
