@@ -3,20 +3,11 @@ import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
 import type { Account } from "@mixver/testkit/client";
-import { CHECKOUT } from "@mixver/testkit/serverProcess";
 
+import { CORPUS, manifest } from "../../../__tests__/corpus";
 import { TestServer } from "../../../__tests__/harness";
 import { createDecoder } from "../../../adapters/decoder/createDecoder";
 import { downloadHash, skipEncoding } from "./support";
-
-const CORPUS = join(CHECKOUT, "../shared/audio");
-const [columns, ...rows] = readFileSync(join(CORPUS, "MANIFEST.tsv"), "utf8")
-  .trim()
-  .split("\n")
-  .map((line) => line.split("\t"));
-const manifest = rows.map((row) =>
-  Object.fromEntries(columns!.map((column, index) => [column, row[index]!])),
-);
 
 describe.each(["ffmpeg", "wasm"] as const)(
   "through the API on %s",
