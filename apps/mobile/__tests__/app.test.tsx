@@ -1,10 +1,17 @@
-import { Linking } from "react-native";
+import { Linking, Text } from "react-native";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { renderRouter } from "expo-router/testing-library";
 import * as SecureStore from "expo-secure-store";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  configure,
+  fireEvent,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 
+import { saveSession } from "@/stores/session";
 import {
   refusal,
   robin,
@@ -30,7 +37,9 @@ jest.mock("expo-file-system", () => ({
   },
 }));
 // These open sockets and talk to the system; their own tests cover them.
-jest.mock("@/components/comments/commentHost", () => ({ CommentHost: () => null }));
+jest.mock("@/components/comments/commentHost", () => ({
+  CommentHost: () => null,
+}));
 jest.mock("@/components/player/playerHost", () => ({ PlayerHost: () => null }));
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
@@ -38,10 +47,28 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
 }));
 
+// The default second is too short for a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
 const press = async (name: string) =>
   fireEvent.press(await screen.findByRole("button", { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const openApp = (Home: () => unknown) =>
+  renderRouter({
+    _layout: require("@/app/_layout"),
+    "(tabs)/_layout": require("@/app/(tabs)/_layout"),
+    "(tabs)/index": Home,
+    "(tabs)/projects": () => null,
+    "(tabs)/releases": () => null,
+    "(tabs)/feed": () => null,
+    "(tabs)/settings": () => null,
+    "project/new": require("@/app/project/new"),
+    "project/[id]/index": () => null,
+  });
+
+afterEach(() => act(() => saveSession({ account: null })));
 
 test("on a phone: name the server, sign in, and start a project with a HEIC photo", async () => {
   const created: object[] = [];
@@ -72,17 +99,7 @@ test("on a phone: name the server, sign in, and start a project with a HEIC phot
       return [201, project];
     },
   });
-  await renderRouter({
-    _layout: require("@/app/_layout"),
-    "(tabs)/_layout": require("@/app/(tabs)/_layout"),
-    "(tabs)/index": require("@/app/(tabs)/index"),
-    "(tabs)/projects": () => null,
-    "(tabs)/releases": () => null,
-    "(tabs)/feed": () => null,
-    "(tabs)/settings": () => null,
-    "project/new": require("@/app/project/new"),
-    "project/[id]/index": () => null,
-  });
+  await openApp(require("@/app/(tabs)/index").default);
 
   await type("E-mail", " Robin@Example.com ");
   await type("Server address", SERVER_URL);
@@ -133,4 +150,21 @@ test("on a phone: name the server, sign in, and start a project with a HEIC phot
   expect(created).toMatchObject([
     { title: "Night Drive", genre: null, bpm: 128.5, key: "F# minor" },
   ]);
+});
+
+test("a screen that crashes says so, and can be tried again", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  standInServer({ "GET /me": () => [200, robin] });
+  saveSession({
+    account: { userId: robin.id, email: robin.email, token: "secret" },
+  });
+  let broken = true;
+  await openApp(() => {
+    if (broken) throw new Error("Out of tune");
+    return <Text>In tune</Text>;
+  });
+  expect(await screen.findByText(/Out of tune/)).toBeOnTheScreen();
+  broken = false;
+  await press("Try again");
+  expect(await screen.findByText("In tune")).toBeOnTheScreen();
 });

@@ -27,6 +27,6 @@ jest.mock("expo-crypto", () => ({
   getRandomBytes: (count) => require("node:crypto").randomBytes(count),
 }));
 jest.mock(
-  "react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings",
+  "react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings",
   () => ({ installUIRuntimeBindings() {} }),
 );

@@ -11,6 +11,7 @@ import { ExportButton } from "@/components/versions/exportButton";
 import { deleteProject, useProject } from "@/lib/api/projects";
 import { countOf } from "@/lib/format";
 import { dropProject } from "@/lib/player/commands";
+import { dropStoppedUploads } from "@/lib/upload/commands";
 
 interface Props {
   project: Project;
@@ -24,6 +25,7 @@ function Confirmation({ project, onClose }: Props): ReactElement {
   const destroy = async (): Promise<void> => {
     await deleteProject({ id, title });
     dropProject(id);
+    await dropStoppedUploads(id);
     onClose();
     router.dismissTo("/projects");
   };
