@@ -1,15 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { synthesizeWav } from "@mixver/testkit/wav";
+import { longClip } from "@mixver/testkit/listening";
 
 export const SONG_SEC = 100;
 
 /** Long enough for a comment at 1:23, and still small. */
-export const song = synthesizeWav({
-  seconds: SONG_SEC,
-  sampleRate: 8000,
-  channels: 1,
-});
+export const song = longClip({ seconds: SONG_SEC });
 
 /** The parts of the listening page, by the names that a listener sees. */
 export function listeningPage(page: Page) {

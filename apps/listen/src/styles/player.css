@@ -188,7 +188,11 @@
 
 @media (max-width: 359px) {
   .transport {
-    gap: 8px;
+    gap: 12px;
+  }
+
+  .transport .icon {
+    display: none;
   }
 
   .clock {
