@@ -13,6 +13,7 @@ import {
   MEDIA_FOLDER,
   SCRATCH_FOLDER,
 } from "./adapters/diskStore";
+import { syncFolder } from "./adapters/files";
 import { createLog } from "./adapters/log";
 import { createMail } from "./adapters/mail";
 import type { MediaStore } from "./adapters/mediaStore";
@@ -61,7 +62,8 @@ async function checkMedia(
         `The ${place} is missing or empty, but the database lists audio in it. Put it back, or restore a backup.`,
       );
     }
-    if (!s3) await mkdir(folder, { recursive: true });
+    const isNew = !s3 && (await mkdir(folder, { recursive: true }));
+    if (isNew) await syncFolder(dataDir);
   });
 }
 

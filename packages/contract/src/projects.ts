@@ -39,6 +39,7 @@ export const ARTWORK_LIMITS = {
   photoPixels: 210_000_000,
   /** Other pictures may have to be held whole. */
   otherPixels: 40_000_000,
+  uploadsPerHour: 200,
   /** The longest side that is kept. */
   side: 3000,
   thumbnailSide: 600,

@@ -90,7 +90,10 @@ test("without --local the code is in the log, and local tokens stop working", as
   const local = await start();
   const account = await signUp(local.url);
   await local.stop();
-  const server = await start({ args: [], env: { DATA_DIR: local.dataDir } });
+  const server = await start({
+    args: [],
+    env: { DATA_DIR: local.dataDir, LOG_LEVEL: "error" },
+  });
   const { email } = account.user;
   account.baseUrl = server.url;
   expect((await account.send("GET", "/me")).status).toBe(401);

@@ -10,9 +10,11 @@ const SMTP_TIMEOUT_MS = 10_000;
 /** With no mail server, the operator reads the message in the log. */
 export function createMail({ smtp }: Settings, log: Log): Mail {
   if (!smtp) {
+    // Whatever LOG_LEVEL says, since nobody could sign in without it.
+    const outbox = log.child({}, { level: "warn" });
     return {
       async send({ to, subject }) {
-        log.warn({ to }, `SMTP_URL is not set, so not mailed: ${subject}`);
+        outbox.warn({ to }, `SMTP_URL is not set, so not mailed: ${subject}`);
       },
     };
   }

@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import type { Project } from "@mixver/contract/projects";
+import { ARTWORK_LIMITS, type Project } from "@mixver/contract/projects";
 
 import { renderArtwork } from "../adapters/pictures";
 import type { Context } from "../context";
@@ -10,12 +10,20 @@ import { newId } from "../ids";
 import { findProject, updateProject } from "../repos/projects";
 import type { ProjectRow } from "../repos/tables/projects";
 import { removeMediaLater } from "./jobs";
+import { takeRate, type RateRule } from "./limits";
 import { mediaUrl, type Grant } from "./mediaUrls";
 import { ownedProject } from "./projects";
 import { projectPrefix } from "./storageKeys";
 import { transact } from "./transactions";
 
 type ArtworkKind = "artwork" | "thumbnail";
+
+const UPLOADS: RateRule = {
+  name: "artwork uploads",
+  max: ARTWORK_LIMITS.uploadsPerHour,
+  windowMs: 60 * 60 * 1000,
+  message: "Too many pictures were uploaded in the last hour. Try again later.",
+};
 
 function artworkPrefix(project: ProjectRow, artworkId: string): string {
   return `${projectPrefix(project)}/${artworkId}`;
@@ -82,6 +90,7 @@ export async function uploadArtwork(
   body: AsyncIterable<Uint8Array>,
 ): Promise<void> {
   await ownedProject(ctx, userId, projectId);
+  await takeRate(ctx, UPLOADS, userId, userId);
   await ctx.media.withScratch(async (folder) => {
     const path = join(folder, "picture");
     await writeFile(path, body);

@@ -13,7 +13,10 @@ export async function holdLock<Tables>(
   lockId: string,
 ): Promise<void> {
   if (isPostgres(transaction)) {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${lockId}, 0))`.execute(
+    // The timeout frees the lock of a machine that has dropped off the network.
+    await sql`
+      select set_config('idle_in_transaction_session_timeout', '60s', true),
+        pg_advisory_xact_lock(hashtextextended(${lockId}, 0))`.execute(
       transaction,
     );
   }

@@ -140,3 +140,12 @@ test("a file is held to its size, whether or not it is declared", async () => {
   });
   expect(undeclared.status).toBe(413);
 });
+
+test("an account can send only so many pictures an hour, bad ones too", async () => {
+  for (let sent = 1; sent < ARTWORK_LIMITS.uploadsPerHour; sent++) {
+    await put(Buffer.from("not a picture"));
+  }
+  const picture = await plainPicture().png().toBuffer();
+  expect((await put(picture)).status).toBe(200);
+  expect((await put(picture)).status).toBe(429);
+});

@@ -107,7 +107,11 @@ describe.each([
   ["ignored from anyone else", "10.0.0.0/8", 429],
   ["ignored by default", "", 429],
 ])("a forwarded address is %s", (_name, TRUST_PROXY, otherClientStatus) => {
-  const server = useTestServer({ env: { TRUST_PROXY }, local: false });
+  const server = useTestServer({
+    env: { TRUST_PROXY },
+    local: false,
+    adapters: { mail: { async send() {} } },
+  });
   let asked = 0;
   async function askAs(address) {
     const { status } = await server.nobody.send(
