@@ -24,7 +24,7 @@ export function AddToCollection({
     <>
       <Button
         label="Add to collection"
-        icon="layers"
+        icon="folder-plus"
         variant="outline"
         size="small"
         onPress={() => setOpen(true)}
@@ -62,7 +62,7 @@ export function AddToCollection({
             </View>
           )}
           empty={{
-            icon: "layers",
+            icon: "folder",
             title: "No collections yet",
             message: `Start an album, EP or playlist with “${project.title}”.`,
           }}

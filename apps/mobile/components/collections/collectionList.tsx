@@ -40,7 +40,7 @@ export function CollectionList(): ReactElement {
           />
         )}
         empty={{
-          icon: "layers",
+          icon: "folder",
           title: "No collections yet",
           message:
             "Group projects into an album, EP or playlist, and hear them in order.",
