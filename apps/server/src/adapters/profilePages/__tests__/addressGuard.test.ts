@@ -1,4 +1,13 @@
-import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import ipaddr from "ipaddr.js";
+import {
+  afterEach,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+  vi,
+} from "vitest";
 
 import { albumPage, startMusicSite } from "@mixver/testkit/musicSite";
 
@@ -65,6 +74,24 @@ describe("the guard", () => {
       expect(inner.requests).toEqual([]);
     },
   );
+
+  it("checks an https link in the same way", async () => {
+    await expect(
+      createProfilePages([]).readReleases(`https://localhost:${port}/`),
+    ).rejects.toThrow("private address");
+  });
+
+  it("connects to a name whose addresses are public", async () => {
+    // Loopback passes for public here, so that nothing leaves this machine.
+    const classify = vi
+      .spyOn(ipaddr, "process")
+      .mockReturnValue(ipaddr.parse("11.0.0.1"));
+    onTestFinished(() => classify.mockRestore());
+    expect(
+      await createProfilePages([]).readReleases(`http://localhost:${port}/`),
+    ).toMatchObject([{ title: "Inside" }]);
+    expect(classify).toHaveBeenCalledWith("127.0.0.1");
+  });
 
   it("reads a private host that is named, with or without its port", async () => {
     for (const allowed of ["127.0.0.1", inner.host]) {
