@@ -68,7 +68,7 @@ test("a collection is made and ordered offline, then played in order", async ({
   await expect(nowPlaying).toContainText("v1 · Opener");
   await nowPlaying.getByRole("button", { name: "Next" }).click();
   await expect(nowPlaying).toContainText("v1 · Closer");
-  await button("Play from Opener").click();
+  await button("Play Opener").click();
   await expect(button("Pause Opener")).toBeVisible();
   await expectAccessible(page);
 

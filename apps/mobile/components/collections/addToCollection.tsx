@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { Project } from "@mixver/contract/projects";
 
-import { Button } from "@/components/ui/button";
+import { Button, IconButton } from "@/components/ui/button";
 import { PagedList } from "@/components/ui/pagedList";
 import { Sheet } from "@/components/ui/sheet";
 import { Checkbox } from "@/components/ui/toggles";
@@ -22,11 +22,9 @@ export function AddToCollection({
   const [isCreating, setCreating] = useState(false);
   return (
     <>
-      <Button
+      <IconButton
         label="Add to collection"
         icon="folder-plus"
-        variant="outline"
-        size="small"
         onPress={() => setOpen(true)}
       />
       <Sheet

@@ -7,7 +7,8 @@ import { ListedProjects } from "@/components/projectLists/listedProjects";
 import { ListEntry } from "@/components/projectLists/listEntry";
 import { ActionMenu } from "@/components/ui/actionMenu";
 import { Artwork } from "@/components/ui/artwork";
-import { Button, IconButton } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
+import { PlayToggle } from "@/components/ui/playToggle";
 import { goBack, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { usePlayback } from "@/hooks/usePlayback";
@@ -15,7 +16,7 @@ import { coverOf, useProjectLookup } from "@/hooks/useProjectLookup";
 import { collectionEdits, useCollections } from "@/lib/api/collections";
 import { confirmDelete } from "@/lib/confirmDelete";
 import { countOf, dotted } from "@/lib/format";
-import { pausePlayback, playVersionIds } from "@/lib/player/commands";
+import { playVersionIds, togglePlayback } from "@/lib/player/commands";
 import { CollectionSheet } from "./collectionSheet";
 import { TYPE_NAMES } from "./collectionTypes";
 
@@ -28,23 +29,15 @@ function PlayFromHere({
   versionId: string;
   versionIds: string[];
 }): ReactElement {
-  const isSounding = ["playing", "buffering"].includes(usePlayback(versionId));
-  return isSounding ? (
-    <IconButton
-      label={`Pause ${title}`}
-      icon="pause"
-      color="primary"
-      onPress={pausePlayback}
-    />
-  ) : (
-    <IconButton
-      label={`Play from ${title}`}
-      icon="play"
-      onPress={() =>
-        playVersionIds(versionIds, {
-          startIndex: versionIds.indexOf(versionId),
-        })
-      }
+  const playback = usePlayback(versionId);
+  const start = (): void =>
+    playVersionIds(versionIds, { startIndex: versionIds.indexOf(versionId) });
+  return (
+    <PlayToggle
+      look="row"
+      subject={title}
+      playing={playback === "playing" || playback === "buffering"}
+      onPress={playback === "idle" ? start : togglePlayback}
     />
   );
 }
