@@ -35,7 +35,7 @@ export class ApiClient {
       : "application/json";
     const response = await fetch(new URL(path, this.baseUrl), {
       method,
-      body: isBytes ? body : JSON.stringify(body),
+      body: isBytes ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
       headers: {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
         ...(body !== undefined && { "content-type": contentType }),
