@@ -6,4 +6,5 @@ install();
 
 process.env.EXPO_PUBLIC_SERVER_URL ??= `http://127.0.0.1:${process.env.PORT ?? 4000}`;
 process.env.CORS_ORIGINS ??= `http://localhost:${APP_PORT},http://127.0.0.1:${APP_PORT}`;
+console.log(`The app that reloads will be at http://localhost:${APP_PORT}`);
 pnpm("exec", "turbo", "run", "dev", "--env-mode=loose");
