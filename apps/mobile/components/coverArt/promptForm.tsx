@@ -20,7 +20,7 @@ import { formatCalendarDate } from "@/lib/format";
 
 const ABOUT: Record<ArtAllowance["generator"], string> = {
   procedural:
-    "The covers are procedural, not AI: shapes and type, composed from the English words for colours, moods and motifs in your description.",
+    "The covers are procedural, not AI: shapes and type, composed from the English words for colours, moods and motifs in your description. Only Latin and Cyrillic words of the title are set.",
   image_server: "The covers come from this server's own image generator.",
 };
 

@@ -52,6 +52,12 @@ describe("reading a prompt", () => {
     expect(named[0][0]).toBeGreaterThan(COLORS.blue[0]);
   });
 
+  it("reads pasted text like typed text", () => {
+    expect(readPrompt("“Néon”\u00a0ｃｉｔｙ—pink")).toEqual(
+      readPrompt("neon city pink"),
+    );
+  });
+
   it("gives each word one meaning", () => {
     const words = [...MOTIFS, ...MOODS].flatMap(({ words }) =>
       words.split(" "),

@@ -1,3 +1,5 @@
+import { foldForSearch } from "@mixver/contract/search";
+
 import type { Color } from "./color";
 import type { EmblemName } from "./emblems";
 import {
@@ -45,7 +47,7 @@ const COLOR_WORDS = new Map(
 
 /** Picks out the English words for colours, moods and motifs. */
 export function readPrompt(prompt: string): PromptReading {
-  const words = prompt.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
+  const words = foldForSearch(prompt).match(/[\p{L}\d]+/gu) ?? [];
   const named = new Map<Color, Color>();
   const refused = new Set<Color>();
   const meanings = new Set<Meaning>();
