@@ -35,7 +35,6 @@ test("acceptance check 2: two uploads are Mix 1 and Mix 2, and 2 is current", as
   await expect(versionRow(page, 2)).toContainText(
     /\+1\.5 s · \+6\.[01] LU · \+6\.0 dB peak vs v1/,
   );
-  await page.mouse.move(0, 0);
   await expectAccessible(page);
 
   await test.step("playing v1 leaves v2 current; choosing it does not", async () => {

@@ -5,10 +5,6 @@ import { waveformPath } from "@mixver/audio/waveform";
 
 import { Waveform } from "../waveform";
 
-jest.mock(
-  "react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings",
-  () => ({ installUIRuntimeBindings() {} }),
-);
 jest.mock("@mixver/audio/waveform", () => {
   const actual = jest.requireActual("@mixver/audio/waveform");
   return { ...actual, waveformPath: jest.fn(actual.waveformPath) };
