@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
@@ -82,7 +82,7 @@ export function LiftedRow({ entry }: { entry: QueueEntry }): ReactNode {
 }
 
 /** Its grip is dragged, or pressed for buttons that move it a step at a time. */
-export function QueueRow({
+function Row({
   entry,
   index,
   isCurrent,
@@ -158,3 +158,6 @@ export function QueueRow({
     />
   );
 }
+
+// The list redraws every row for any change, and each would rebuild its gesture.
+export const QueueRow = memo(Row);

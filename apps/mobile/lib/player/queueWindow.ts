@@ -1,8 +1,13 @@
+import { Platform } from "react-native";
+
 import type { Copy } from "@/stores/playerStore";
 import { currentEntry, neighbours, type Queue, type QueueEntry } from "./queue";
 
-/** iOS rebuilds every later item on each Previous, so the window is bounded. */
-export const WINDOW = { behind: 20, ahead: 20 } as const;
+/**
+ * Slots on each side of the current one. iOS rebuilds every later item on each
+ * Previous, so it is bounded; on the web JavaScript never lags behind a skip.
+ */
+export const WINDOW_REACH = Platform.OS === "web" ? 3 : 20;
 
 export interface Source {
   uri: string;
@@ -33,12 +38,12 @@ export function queueWindow(
   };
   const [current] = slotsOf(currentEntry(queue));
   if (!current) return null;
-  const behind = neighbours(queue, -1, WINDOW.behind).flatMap(slotsOf);
+  const behind = neighbours(queue, -1, WINDOW_REACH).flatMap(slotsOf);
   return {
     // With no slot behind, the system's Previous would go unnoticed, and a
     // later reordering could not add one without restarting the track.
     behind: behind.length > 0 ? behind.reverse() : [current],
     current,
-    ahead: neighbours(queue, 1, WINDOW.ahead).flatMap(slotsOf),
+    ahead: neighbours(queue, 1, WINDOW_REACH).flatMap(slotsOf),
   };
 }

@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 
 import { holdControls } from "@/lib/device/holdControls";
+import { startNextEarly } from "@/lib/device/startNextEarly";
 import { currentTrack, usePlayerStore } from "@/stores/playerStore";
 import { usePositionStore } from "@/stores/positionStore";
 import { positionAfterSkip, queueVolume } from "./matchedVersions";
@@ -67,6 +68,7 @@ function publish(
   holdControls(
     mirror.playlist ? (seen.wantsToPlay ? "playing" : "paused") : "none",
   );
+  startNextEarly(mirror.playlist);
   observer?.onCondition(condition);
 }
 

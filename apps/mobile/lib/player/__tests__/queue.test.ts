@@ -12,7 +12,7 @@ import {
   shuffle,
   unshuffle,
 } from "../queue";
-import { queueWindow, WINDOW } from "../queueWindow";
+import { queueWindow, WINDOW_REACH } from "../queueWindow";
 
 fc.configureGlobal({ seed: 4, numRuns: 200 });
 
@@ -152,8 +152,8 @@ test("the native window is bounded, in order, and always has a slot behind", () 
     fc.property(queues, (queue) => {
       const { behind, current, ahead } = queueWindow(queue, (uri) => ({ uri }));
       expect(current.key).toBe(currentEntry(queue).key);
-      expect(keysOf(ahead)).toEqual(keysOf(neighbours(queue, 1, WINDOW.ahead)));
-      expect(behind.length).toBeLessThanOrEqual(WINDOW.behind);
+      expect(keysOf(ahead)).toEqual(keysOf(neighbours(queue, 1, WINDOW_REACH)));
+      expect(behind.length).toBeLessThanOrEqual(WINDOW_REACH);
       expect(behind.at(-1).key).toBe(
         (neighbours(queue, -1, 1)[0] ?? current).key,
       );

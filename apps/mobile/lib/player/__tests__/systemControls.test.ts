@@ -5,7 +5,7 @@ import { usePositionStore } from "@/stores/positionStore";
 import * as commands from "../commands";
 import { currentEntry, neighbours, QUEUE_LIMIT } from "../queue";
 import * as queueCommands from "../queueCommands";
-import { WINDOW } from "../queueWindow";
+import { WINDOW_REACH } from "../queueWindow";
 import {
   expectPaused,
   expectPlaying,
@@ -207,7 +207,7 @@ describe("the queue", () => {
 
   test("mirrors a bounded window of a long queue, and plays past it without a restart", async () => {
     await playAlbum(numbered(500));
-    expect(phone.playlist.sources.length).toBeLessThanOrEqual(WINDOW.ahead + 2);
+    expect(phone.playlist.sources.length).toBeLessThanOrEqual(WINDOW_REACH + 2);
     const { starts } = phone.playlist;
     for (let track = 0; track < 25; track++) await playOut();
     expectPlaying("song25");
