@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import type { Version } from "@mixver/contract/versions";
 import {
   heardOn,
+  lengthenQueue,
   queueSongs,
   shortlyAfter,
   uploadSongs,
@@ -180,4 +181,37 @@ test("Data saver streams the AAC copy, and a kept version plays with no network"
   await button(page, "Remove copies").click();
   await expect(page.getByText(/^Nothing yet/)).toBeVisible();
   await expectHeard(page, song, 0, /\.m4a$/);
+});
+
+test("a long queue draws only the rows in view, and scrolls under a dragged row", async ({
+  account,
+  openApp,
+}) => {
+  const songs = await uploadSongs(account, ["Amber"]);
+  const page = await openApp();
+  await queueSongs(page, songs);
+  await lengthenQueue(page, 500);
+  await button(page, "Queue").click();
+  await expect(page.getByText("500 tracks")).toBeVisible();
+  const playing = page
+    .getByTestId("queue-row")
+    .filter({ hasText: "Now playing" });
+  await playing.getByRole("button", { name: /^Reorder/ }).hover();
+  expect(await page.getByTestId("queue-row").count()).toBeLessThan(40);
+
+  await page.mouse.down();
+  await page.mouse.move(360, 835, { steps: 10 });
+  const scrolled = () =>
+    page
+      .getByTestId("queue-frame")
+      .evaluate((frame) =>
+        Math.max(
+          ...[...frame.querySelectorAll("div")].map((one) => one.scrollTop),
+        ),
+      );
+  await expect.poll(scrolled).toBeGreaterThan(30 * 60);
+  await page.mouse.up();
+  await expect(
+    page.getByText(/^Now playing · ([3-9]\d|\d{3}) of 500$/),
+  ).toBeAttached();
 });

@@ -1,9 +1,18 @@
 export const widgetsDirectory = "file:///mock/document/";
 
-/** What each widget was made with, and the props it was last given. */
+/** Each widget's layout, and the props that its timeline holds for now. */
 export const widgets = {};
 
-export function createWidget(name, layout, props) {
-  widgets[name] = { layout, props };
-  return { updateSnapshot: (next) => (widgets[name].props = next) };
+export function createWidget(name, layout, initialProps) {
+  let timeline = [];
+  widgets[name] = {
+    layout,
+    readProps: () =>
+      timeline.findLast(({ date }) => date <= Date.now())?.props ??
+      initialProps,
+  };
+  return {
+    updateTimeline: (entries) => (timeline = entries),
+    updateSnapshot: (props) => (timeline = [{ date: 0, props }]),
+  };
 }

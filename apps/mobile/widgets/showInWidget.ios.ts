@@ -5,7 +5,14 @@ import { colors } from "@mixver/theme/colors";
 
 import { NowPlayingLayout, type IosWidgetProps } from "./iosWidget";
 import widget from "./widget.json";
-import { IDLE_CONTENT, PLAYER_LINK, type WidgetContent } from "./widgetContent";
+import {
+  IDLE_CONTENT,
+  PAUSED,
+  PLAYER_LINK,
+  type WidgetContent,
+} from "./widgetContent";
+
+const HEARTBEAT_MS = 60_000;
 
 const FRAME = {
   link: PLAYER_LINK,
@@ -35,11 +42,26 @@ function shareArtwork(uri: string): string {
   return shared.uri;
 }
 
+let heartbeat: ReturnType<typeof setInterval> | undefined;
+
 export async function showInWidget({
   artworkUri,
   ...words
 }: WidgetContent): Promise<void> {
+  clearInterval(heartbeat);
   // The props end up in a property list, which cannot hold a null.
   const artwork = artworkUri && { artworkUri: shareArtwork(artworkUri) };
-  nowPlaying.updateSnapshot({ ...words, ...artwork, ...FRAME });
+  const props = { ...words, ...artwork, ...FRAME };
+  if (words.state !== "playing") return nowPlaying.updateSnapshot(props);
+  // An app that is swiped away cannot say so, so "Playing" lapses unless renewed.
+  const renew = (): void =>
+    nowPlaying.updateTimeline([
+      { date: new Date(), props },
+      {
+        date: new Date(Date.now() + 2 * HEARTBEAT_MS),
+        props: { ...props, ...PAUSED },
+      },
+    ]);
+  heartbeat = setInterval(renew, HEARTBEAT_MS);
+  renew();
 }

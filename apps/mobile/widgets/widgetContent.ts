@@ -20,16 +20,18 @@ export const IDLE_CONTENT: WidgetContent = {
   status: "",
 };
 
+export const PAUSED = { state: "paused", status: "Paused" } as const;
+const PLAYING = { state: "playing", status: "Playing" } as const;
+
 export function widgetContent(): WidgetContent {
   const track = currentTrack();
   const artworkUri = artworkOf(track);
   if (!track) return { ...IDLE_CONTENT, artworkUri };
   const isPaused = usePlayerStore.getState().phase === "paused";
   return {
-    state: isPaused ? "paused" : "playing",
+    ...(isPaused ? PAUSED : PLAYING),
     title: numberedTitle(track),
     artist: artistOf(track),
-    status: isPaused ? "Paused" : "Playing",
     artworkUri,
   };
 }

@@ -81,3 +81,21 @@ export async function queueSongs(page: Page, songs: Version[]): Promise<void> {
   }
   await page.getByRole("button", { name: /^Open the player/ }).click();
 }
+
+/** Repeats the stored queue's entries, in place of hundreds of uploads. */
+export async function lengthenQueue(page: Page, count: number): Promise<void> {
+  await page.evaluate((length) => {
+    const name = Object.keys(localStorage).find((key) =>
+      key.endsWith("/queue"),
+    )!;
+    const saved = JSON.parse(localStorage[name]);
+    const { queue } = saved.state;
+    queue.entries = Array.from({ length }, (_, key) => ({
+      ...queue.entries[key % queue.entries.length],
+      key,
+    }));
+    queue.nextKey = length;
+    localStorage[name] = JSON.stringify(saved);
+  }, count);
+  await page.reload();
+}

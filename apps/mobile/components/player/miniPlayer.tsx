@@ -52,7 +52,7 @@ function Bar({ track }: { track: Track }): ReactElement {
             </Text>
           </View>
         </Touchable>
-        <PlayPauseButton />
+        <PlayPauseButton look="bare" />
         <NextButton size={22} />
       </View>
     </View>

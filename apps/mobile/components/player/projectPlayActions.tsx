@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { Project } from "@mixver/contract/projects";
 
-import { IconButton } from "@/components/ui/button";
+import { PlayToggle } from "@/components/ui/playToggle";
 import { usePlayback } from "@/hooks/usePlayback";
 import {
   playAllVersions,
@@ -21,12 +21,9 @@ export function ProjectPlayActions({
   if (!currentVersionId) return null;
   const isActive = playback === "playing" || playback === "buffering";
   return (
-    <View className="flex-row items-center">
-      <IconButton
-        label={isActive ? "Pause" : "Play"}
-        icon={isActive ? "pause" : "play"}
-        variant="primary"
-        className="mr-2 size-14"
+    <View className="flex-row items-center gap-1">
+      <PlayToggle
+        playing={isActive}
         onPress={() =>
           playback === "idle"
             ? playVersionIds([currentVersionId])

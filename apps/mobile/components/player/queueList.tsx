@@ -31,7 +31,7 @@ export function QueueList(): ReactElement {
   }));
 
   return (
-    <View className="flex-1 overflow-hidden">
+    <View className="absolute inset-0 overflow-hidden">
       <FlashList
         ref={list}
         data={entries}

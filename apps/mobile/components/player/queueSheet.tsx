@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -8,6 +8,20 @@ import { countOf, dotted } from "@/lib/format";
 import { clearQueue } from "@/lib/player/queueCommands";
 import { usePlayerStore } from "@/stores/playerStore";
 import { QueueList } from "./queueList";
+
+/** A sheet has no height at first, and a list in it would then draw every row. */
+function ListFrame(): ReactElement {
+  const [hasRoom, setHasRoom] = useState(false);
+  return (
+    <View
+      testID="queue-frame"
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.height > 0)}
+    >
+      {hasRoom && <QueueList />}
+    </View>
+  );
+}
 
 export function QueueSheet(props: {
   visible: boolean;
@@ -32,7 +46,7 @@ export function QueueSheet(props: {
           onPress={clearQueue}
         />
       </View>
-      <QueueList />
+      <ListFrame />
     </Sheet>
   );
 }

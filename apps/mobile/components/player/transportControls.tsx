@@ -69,7 +69,7 @@ export function TransportControls(): ReactElement {
         size={30}
         onPress={skipBack}
       />
-      <PlayPauseButton large />
+      <PlayPauseButton look="hero" />
       <NextButton size={30} />
       <ModeButton
         name="Repeat"

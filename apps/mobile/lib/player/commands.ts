@@ -1,4 +1,5 @@
 import { clampTime } from "@mixver/audio/time";
+import type { FeedPost } from "@mixver/contract/feed";
 import type { Version } from "@mixver/contract/versions";
 
 import { hasStatus } from "@/lib/api/apiError";
@@ -18,12 +19,7 @@ import {
   updateTracks,
 } from "./knownTracks";
 import { addEntries, QUEUE_LIMIT, replaceEntries } from "./queue";
-import {
-  postTrack,
-  versionTrack,
-  type PlayablePost,
-  type Track,
-} from "./track";
+import { postTrack, versionTrack, type Track } from "./track";
 import * as transport from "./transport";
 
 const state = usePlayerStore.getState;
@@ -34,7 +30,8 @@ const QUEUE_FULL = `The queue holds at most ${QUEUE_LIMIT} tracks.`;
 /** Counts requests to play, so that a slow one never overrides a later one. */
 let requests = 0;
 
-function playTrack(track: Track, fromSec: number | undefined): void {
+function playTrack(track: Track | null, fromSec?: number): void {
+  if (!track) return toast(NOTHING_TO_PLAY);
   requests++;
   transport.observe();
   const isLoaded = currentTrack()?.id === track.id;
@@ -52,13 +49,11 @@ export function playVersion(
   version: Version,
   { fromSec }: { fromSec?: number } = {},
 ): void {
-  const track = versionTrack(version);
-  if (track) playTrack(track, fromSec);
-  else toast(NOTHING_TO_PLAY);
+  playTrack(versionTrack(version), fromSec);
 }
 
-export function playPost(post: PlayablePost): void {
-  playTrack(postTrack(post), undefined);
+export function playPost(post: FeedPost): void {
+  playTrack(postTrack(post));
 }
 
 /** Asks the server; without one, settles for those of `fallback` known here. */

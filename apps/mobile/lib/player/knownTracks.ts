@@ -1,4 +1,5 @@
 import type { Page } from "@mixver/contract/common";
+import type { FeedPost } from "@mixver/contract/feed";
 import type { Version } from "@mixver/contract/versions";
 
 import { hasStatus } from "@/lib/api/apiError";
@@ -9,13 +10,7 @@ import { toastError } from "@/stores/prompts";
 import { accountKey } from "@/stores/session";
 import { releaseVersion } from "./keep";
 import { removeEntries } from "./queue";
-import {
-  postTrack,
-  versionTrack,
-  withoutLinks,
-  type PlayablePost,
-  type Track,
-} from "./track";
+import { postTrack, versionTrack, withoutLinks, type Track } from "./track";
 import { editQueue } from "./transport";
 
 const IDS_PER_CALL = 100;
@@ -71,7 +66,8 @@ async function fetchVersions(ids: string[]): Promise<Track[]> {
 
 async function fetchPost(id: string): Promise<Track[]> {
   try {
-    return [postTrack(await get<PlayablePost>(`/feed/${id}`))];
+    const track = postTrack(await get<FeedPost>(`/feed/${id}`));
+    return track ? [track] : [];
   } catch (error) {
     if (hasStatus(error, 404)) return [];
     throw error;

@@ -1,3 +1,4 @@
+import type { FeedPost } from "@mixver/contract/feed";
 import type { AudioFormat, Stage, Version } from "@mixver/contract/versions";
 
 /** Signed addresses. They last only as long as their grant, so none is stored. */
@@ -26,15 +27,6 @@ export interface Track {
   links: TrackLinks | null;
 }
 
-export interface PlayablePost {
-  id: string;
-  title: string;
-  artistName: string;
-  audioUrl: string;
-  artworkUrl: string | null;
-  durationSec: number | null;
-}
-
 /** Null for a version with nothing to play: unfinished, failed or deleted. */
 export function versionTrack(version: Version): Track | null {
   const { audioUrl, dataSaverUrl, project } = version;
@@ -60,7 +52,8 @@ export function versionTrack(version: Version): Track | null {
   };
 }
 
-export function postTrack(post: PlayablePost): Track {
+export function postTrack(post: FeedPost): Track | null {
+  if (!post.audioUrl) return null;
   return {
     id: post.id,
     kind: "post",
@@ -77,7 +70,7 @@ export function postTrack(post: PlayablePost): Track {
       audioUrl: post.audioUrl,
       dataSaverUrl: null,
       artworkUrl: post.artworkUrl,
-      thumbnailUrl: post.artworkUrl,
+      thumbnailUrl: post.thumbnailUrl,
     },
   };
 }

@@ -15,7 +15,7 @@ const MODIFIERS = Object.keys(require("@expo/ui/swift-ui/modifiers"));
 
 /** Runs the layout as its extension does: from source, with only Expo UI in scope. */
 function onHomeScreen(widgetFamily) {
-  const { layout, props } = widgets.NowPlaying;
+  const { layout, readProps } = widgets.NowPlaying;
   const views = [];
   const draw = (type, given) => views.push({ type, ...given });
   runInNewContext(`(${layout})`, {
@@ -25,7 +25,7 @@ function onHomeScreen(widgetFamily) {
     ),
     _jsx: draw,
     _jsxs: draw,
-  })(props, { widgetFamily });
+  })(readProps(), { widgetFamily });
   const picture = views.find(({ uiImage }) => uiImage).uiImage;
   expect(picture.startsWith(widgetsDirectory)).toBe(true);
   expect(views.at(-1).modifiers).toContainEqual({
@@ -68,3 +68,12 @@ test.each(["systemSmall", "systemMedium"])(
     expect(onHomeScreen(family)).toEqual(idle);
   },
 );
+
+test("says playing for as long as the app runs, and paused once it was ended", async () => {
+  await playAlbum(["amber"]);
+  await jest.advanceTimersByTimeAsync(10 * 60_000);
+  expect(onHomeScreen("systemSmall").lines).toContain("Playing");
+  // The clock moves on, but none of the app's timers runs.
+  jest.setSystemTime(Date.now() + 2 * 60_000);
+  expect(onHomeScreen("systemSmall").lines).toContain("Paused");
+});

@@ -14,7 +14,7 @@ import { saveSession } from "@/stores/session";
 import { widgetContent } from "@/widgets/widgetContent";
 import { phone, TRACK_SEC } from "./phone";
 
-export const SERVER = "https://mixes.test";
+const SERVER = "https://mixes.test";
 export const PLACEHOLDER = "file:///mock/cache/placeholder.png";
 export const isIos = Platform.OS === "ios";
 const TICK_SEC = 0.25;
@@ -49,6 +49,10 @@ async function answer(config) {
   if (!phone.isOnline) throw new AxiosError("Network Error", "", config);
   if (phone.refused.some((part) => url.includes(part))) {
     throw new AxiosError("Gone", "", config, null, { status: 410 });
+  }
+  if (url.startsWith("/feed/")) {
+    if (server.post) return { status: 200, data: server.post, config };
+    throw new AxiosError("Not found", "", config, null, { status: 404 });
   }
   const all = [...server.versions.values()].map(signed);
   const items = params?.ids
@@ -144,7 +148,9 @@ beforeEach(async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
   jest
     .spyOn(Asset.prototype, "downloadAsync")
-    .mockResolvedValue({ localUri: PLACEHOLDER });
+    .mockImplementation(async function () {
+      return Object.assign(this, { downloaded: true, localUri: PLACEHOLDER });
+    });
   api.defaults.adapter = axios.defaults.adapter = answer;
   Object.assign(server, { versions: new Map(), signature: "first" });
   phone.reset();
@@ -159,3 +165,18 @@ afterEach(() => {
   signOut();
   jest.clearAllTimers();
 });
+
+export const ALBUM = ["amber", "basalt", "cinder", "dune"];
+export const numbered = (count) =>
+  Array.from({ length: count }, (_, n) => `song${n}`);
+
+/** A command from the lock screen, a headset or the system. */
+export async function outside(command, ...args) {
+  phone.playlist[command](...args);
+  await pass(0.5);
+}
+
+export async function playOut() {
+  await outside("seekTo", TRACK_SEC - 1);
+  await pass(1.5);
+}

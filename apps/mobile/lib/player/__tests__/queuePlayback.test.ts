@@ -1,0 +1,195 @@
+import fc from "fast-check";
+
+import * as commands from "../commands";
+import { currentEntry, neighbours, QUEUE_LIMIT } from "../queue";
+import * as queueCommands from "../queueCommands";
+import { WINDOW_REACH } from "../queueWindow";
+import {
+  ALBUM,
+  expectPaused,
+  expectPlaying,
+  lastToast,
+  numbered,
+  order,
+  outside,
+  pass,
+  playAlbum,
+  player,
+  playOut,
+  restart,
+  server,
+  settle,
+  version,
+} from "./support/listener";
+import { phone, TRACK_SEC } from "./support/phone";
+
+describe("the queue", () => {
+  test("advances three times with JavaScript asleep, and rests at its start", async () => {
+    await playAlbum(ALBUM);
+    for (let second = 0; second < 3 * TRACK_SEC + 5; second++) phone.run(1);
+    expect(phone.playlist.uri).toContain("dune");
+    await settle();
+    expectPlaying("dune");
+    await playOut();
+    expectPaused();
+    commands.togglePlayback();
+    await pass(1);
+    expectPlaying("amber");
+  });
+
+  test("mirrors a bounded window of a long queue, and plays past it without a restart", async () => {
+    await playAlbum(numbered(500));
+    expect(phone.playlist.sources.length).toBeLessThanOrEqual(WINDOW_REACH + 2);
+    const { starts } = phone.playlist;
+    for (let track = 0; track < 25; track++) await playOut();
+    expectPlaying("song25");
+    expect(phone.playlist.starts).toBe(starts + 25);
+  });
+
+  test("repeats all, then one", async () => {
+    await playAlbum(ALBUM, { startIndex: 3 });
+    queueCommands.cycleRepeat();
+    await playOut();
+    expectPlaying("amber");
+    queueCommands.cycleRepeat();
+    await playOut();
+    expectPlaying("amber");
+    expect(phone.playlist.time).toBeLessThan(3);
+  });
+
+  test("under any edits never restarts the track, and the system follows the order shown", async () => {
+    const keyAt = (pick) => player().queue.entries[pick % order().length].key;
+    const edit = (run) => async () => {
+      const { starts, time } = phone.playlist;
+      run();
+      await settle();
+      expect(phone.playlist).toMatchObject({ starts, time });
+    };
+    const skip = (command, direction) => async () => {
+      const { queue } = player();
+      const [reached = currentEntry(queue)] = neighbours(queue, direction, 1);
+      await outside(command);
+      expect(currentEntry(player().queue)).toBe(reached);
+    };
+    const step = fc.oneof(
+      fc.constantFrom(
+        edit(queueCommands.toggleShuffle),
+        edit(queueCommands.cycleRepeat),
+        edit(() => commands.playNext(["dune"])),
+        skip("next", 1),
+        skip("previous", -1),
+      ),
+      fc
+        .tuple(fc.nat(), fc.nat(6))
+        .map(([pick, to]) =>
+          edit(() => queueCommands.moveInQueue(keyAt(pick), to)),
+        ),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, { minLength: 10 }), async (steps) => {
+        await playAlbum(ALBUM, { startIndex: 1 });
+        for (const run of steps) {
+          await run();
+          expectPlaying(currentEntry(player().queue).trackId);
+        }
+      }),
+      { seed: 4, numRuns: 25 },
+    );
+  });
+
+  test("Previous in the app restarts a track after 3 s", async () => {
+    await playAlbum(ALBUM, { startIndex: 1 });
+    await pass(3);
+    queueCommands.skipBack();
+    await pass(1);
+    expectPlaying("basalt");
+    queueCommands.skipBack();
+    await pass(1);
+    expectPlaying("amber");
+  });
+
+  test("loses a deleted version, playing or not", async () => {
+    await playAlbum(ALBUM);
+    commands.dropVersion("basalt");
+    commands.dropProject("project-amber");
+    await pass(1);
+    expect(order()).toEqual(["cinder", "dune"]);
+    expectPlaying("cinder");
+  });
+
+  test("comes back paused after a restart, in force, with fresh addresses", async () => {
+    await playAlbum(ALBUM);
+    queueCommands.toggleShuffle();
+    queueCommands.cycleRepeat();
+    for (let skip = 0; skip < 3; skip++) await outside("next");
+    await outside("pause");
+    await outside("seekTo", 33);
+    const shuffled = order();
+    server.signature = "second";
+    phone.refused = ["first"];
+    await restart();
+    expectPaused();
+    expect(phone.lockScreen).toBeNull();
+    expect(order()).toEqual(shuffled);
+    commands.togglePlayback();
+    await pass(1);
+    expectPlaying(shuffled[3]);
+    expect(phone.playlist.time).toBeCloseTo(33.6, 0);
+    await playOut();
+    expectPlaying(shuffled[0]);
+    queueCommands.toggleShuffle();
+    expect(order()).toEqual(ALBUM);
+  });
+
+  test("takes its limit of tracks and refuses one more", async () => {
+    await playAlbum(Array(QUEUE_LIMIT).fill("amber"));
+    commands.addToQueue(["amber"]);
+    await settle();
+    expect(order()).toHaveLength(QUEUE_LIMIT);
+    expect(lastToast()).toBe("The queue holds at most 2000 tracks.");
+  });
+});
+
+test("a version plays from a time, cold or over another, and is never heard from its start", async () => {
+  for (const id of ["amber", "basalt", "basalt"]) {
+    commands.playVersion(version(id), { fromSec: 43 });
+    expect(commands.readPlayhead(id)).toBe(43);
+    await Promise.resolve();
+    phone.run(0.1);
+    expect(phone.playlist.time >= 43 || phone.playlist.volume === 0).toBe(true);
+    await pass(1);
+    expectPlaying(id);
+    expect(phone.playlist).toMatchObject({
+      time: expect.closeTo(44, 0),
+      volume: 1,
+    });
+  }
+});
+
+test("a feed post plays under its artist's name, and is asked for again after a restart", async () => {
+  const post = {
+    id: "post",
+    title: "Demo",
+    artistName: "Kit",
+    audioUrl: "/media/post.wav",
+    artworkUrl: null,
+    durationSec: 60,
+  };
+  commands.playPost(post);
+  await pass(1);
+  expect(phone.lockScreen.metadata).toMatchObject({
+    title: "Demo",
+    artist: "Kit",
+  });
+  server.post = { ...post, audioUrl: "/media/renewed.wav" };
+  await restart();
+  commands.togglePlayback();
+  await pass(1);
+  expect(phone.playlist).toMatchObject({
+    uri: expect.stringContaining("renewed"),
+    playing: true,
+  });
+  server.post = null;
+  await restart();
+  expect(order()).toEqual([]);
+});
