@@ -35,7 +35,8 @@ export async function watchAudio(page: Page): Promise<void> {
 export function heardOn(page: Page): Promise<Heard[]> {
   return page.evaluate(() =>
     (globalThis as unknown as WatchedPage).audioElements
-      .filter((one) => !one.paused && !one.muted && one.readyState > 2)
+      .filter((one) => !one.paused && one.readyState > 2)
+      .filter((one) => !one.muted && one.volume > 1e-4)
       .map(({ src, duration, currentTime, volume }) => ({
         src,
         durationSec: duration,

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import type { Side } from "@/stores/comparisonStore";
 import {
   closePlayer,
@@ -10,6 +12,10 @@ const SIDES = ["a", "b"] as const;
 const DRIFT_LIMIT_SEC = 0.025;
 const JUMP_SEC = 0.75;
 const SETTLE_MS = 400;
+/** −140 dB. Chromium moves a muted element to another clock, and the pair drifts. */
+const INAUDIBLE = 1e-7;
+
+const otherSide = (side: Side): Side => (side === "a" ? "b" : "a");
 
 export interface PairedFile {
   uri: string;
@@ -60,10 +66,12 @@ export class PlayerPair {
 
   hear(heard: Side, volumes: Record<Side, number>): void {
     this.heard = heard;
-    for (const side of SIDES) {
-      this.players[side].volume = volumes[side];
-      this.players[side].muted = side !== heard;
-    }
+    const silent = this.players[otherSide(heard)];
+    silent.volume = INAUDIBLE;
+    // Safari on iOS ignores a page's volume.
+    silent.muted = Platform.OS !== "web" || silent.volume === 1;
+    this.players[heard].volume = volumes[heard];
+    this.players[heard].muted = false;
   }
 
   /** A file that has ended by that moment stays still. */
@@ -86,8 +94,8 @@ export class PlayerPair {
   /** Brings the muted player back in step, or both after an outside seek. */
   correctDrift(): void {
     if (Date.now() < this.settledAtMs) return;
-    const follower = this.lead === "a" ? "b" : "a";
-    const muted = this.heard === "a" ? "b" : "a";
+    const follower = otherSide(this.lead);
+    const muted = otherSide(this.heard);
     const { positionSec } = this;
     const aheadSec =
       this.players[muted].currentTime - this.players[this.heard].currentTime;
