@@ -25,7 +25,7 @@ function Confirmation({ project, onClose }: Props): ReactElement {
   const destroy = async (): Promise<void> => {
     await deleteProject({ id, title });
     dropProject(id);
-    await dropStoppedUploads(id);
+    dropStoppedUploads(id);
     onClose();
     router.dismissTo("/projects");
   };

@@ -7,6 +7,7 @@ import { GUTTER } from "@mixver/theme/layout";
 
 import { isOnline } from "@/lib/api/connection";
 import { itemsOf, type Pages } from "@/lib/api/paging";
+import { ListCell } from "./listCell";
 import { Notice } from "./notice";
 import {
   EmptyState,
@@ -56,6 +57,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderItem(item, index)}
+      CellRendererComponent={ListCell}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       refreshing={pulled && !query.isPaused}
