@@ -76,7 +76,7 @@ test("the queue is reordered without a restart, and comes back after a reload", 
   await grip.hover();
   const { x, y } = (await grip.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(x + 22, y + 22 + 70, { steps: 10 });
+  await page.mouse.move(x + 22, y + 22 + 60, { steps: 10 });
   await page.mouse.up();
   await expect.poll(() => queueOrder(page)).toBe("CAB");
   await button(page, "Remove v1 · Basalt").click();

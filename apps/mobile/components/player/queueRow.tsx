@@ -103,8 +103,9 @@ function Row({
   const pan = usePanGesture({
     runOnJS: true,
     minDistance: DRAG_SLOP,
+    onBegin: ({ absoluteY }) => drag.touch(absoluteY),
     onActivate: () => drag.start(entry, index),
-    onUpdate: ({ translationY }) => drag.update(translationY),
+    onUpdate: ({ absoluteY }) => drag.update(absoluteY),
     onDeactivate: ({ canceled }) => drag.end(!canceled),
   });
   if (!track) return null;

@@ -15,8 +15,10 @@ export interface Drag {
 }
 
 export interface DragHandlers {
+  /** Screen positions, since a gesture's translation omits its first stretch. */
+  touch(screenY: number): void;
   start(entry: QueueEntry, index: number): void;
-  update(translationY: number): void;
+  update(screenY: number): void;
   end(isDropped: boolean): void;
 }
 
@@ -30,6 +32,7 @@ export function useQueueDrag(
   /** The lifted row's distance from the top of the list's frame. */
   const top = useSharedValue(0);
   const held = useRef<(Drag & { startTop: number; top: number }) | null>(null);
+  const touchedAtY = useRef(0);
   const scrolling = useRef<ReturnType<typeof setInterval>>(undefined);
   useEffect(() => () => clearInterval(scrolling.current), []);
 
@@ -61,6 +64,9 @@ export function useQueueDrag(
   };
 
   const handlers: DragHandlers = {
+    touch(screenY) {
+      touchedAtY.current = screenY;
+    },
     start(entry, index) {
       const startTop = index * rowHeight - offset();
       const lifted = { entry, fromIndex: index, toIndex: index };
@@ -70,9 +76,9 @@ export function useQueueDrag(
       clearInterval(scrolling.current);
       scrolling.current = setInterval(scrollAtEdge, FRAME_MS);
     },
-    update(translationY) {
+    update(screenY) {
       if (!held.current) return;
-      held.current.top = held.current.startTop + translationY;
+      held.current.top = held.current.startTop + screenY - touchedAtY.current;
       top.set(held.current.top);
       aim();
     },
