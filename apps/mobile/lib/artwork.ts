@@ -12,7 +12,7 @@ import { flushEdits } from "@/lib/outbox/accountOutbox";
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export type ArtworkChoice = { uri: string } | "cancelled" | "denied";
+type ArtworkChoice = { uri: string } | "cancelled" | "denied";
 
 export async function chooseArtwork(): Promise<ArtworkChoice> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return "denied";

@@ -2,14 +2,14 @@ import { create } from "zustand";
 
 import { messageOf } from "@/lib/api/apiError";
 
-export interface Question {
+interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
   destructive?: boolean;
 }
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: "plain" | "error";
   action?: { label: string; onPress: () => void };

@@ -4,7 +4,7 @@ import { HOME_SERVER_URL } from "@/lib/device/homeServer";
 import { watchOtherTabs } from "@/lib/device/otherTabs";
 import { readSecret, writeSecret } from "@/lib/device/secrets";
 
-export interface Session {
+interface Session {
   serverUrl: string;
   /** Null while nobody is signed in. */
   account: { userId: string; email: string; token: string } | null;

@@ -12,19 +12,15 @@ export function PostPlayButton({
 }: {
   post: FeedPost;
   look: "row" | "main";
-}): ReactElement | null {
+}): ReactElement {
   const phase = usePlayback(post.id);
   const sounding = phase === "playing" || phase === "buffering";
-  const { audioUrl } = post;
-  if (!audioUrl) return null;
   return (
     <PlayToggle
       playing={sounding}
       subject={post.title}
       look={look}
-      onPress={() =>
-        sounding ? pausePlayback() : playPost({ ...post, audioUrl })
-      }
+      onPress={() => (sounding ? pausePlayback() : playPost(post))}
     />
   );
 }

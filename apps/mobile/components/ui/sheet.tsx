@@ -4,6 +4,7 @@ import {
   Modal,
   Pressable,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from "react-native";
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
@@ -49,6 +50,7 @@ function OpenSheet({
 }: Props): ReactElement {
   const id = useId();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   useEffect(() => {
     usePrompts.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
     return () =>
@@ -104,7 +106,11 @@ function OpenSheet({
               onClose={onClose}
             >
               {tall ? (
-                <View className="flex-1" style={{ paddingBottom: bottom }}>
+                // The sheet has no height at first, and a list would draw every row.
+                <View
+                  className="flex-1"
+                  style={{ maxHeight: height, paddingBottom: bottom }}
+                >
                   {header}
                   {children}
                 </View>

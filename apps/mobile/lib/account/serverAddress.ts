@@ -6,7 +6,7 @@ const ADDRESS =
 const NEARBY_HOST = /^([\d.]+|\[.*\]|[^.]+|.*\.local)$/;
 
 /** The origin of an address as people type or paste it; null if it is none. */
-export function readServerAddress(typed: string): string | null {
+function readServerAddress(typed: string): string | null {
   const [, scheme, host, port = ""] =
     ADDRESS.exec(typed.trim().toLowerCase()) ?? [];
   if (!host) return null;

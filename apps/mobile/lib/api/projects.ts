@@ -26,7 +26,7 @@ import { get } from "./client";
 import { homeKey } from "./home";
 import { cachedItems, NO_PAGES, pagedQuery, type Pages } from "./paging";
 
-export type ProjectDetails = Omit<ProjectPatch, "currentVersionId">;
+type ProjectDetails = Omit<ProjectPatch, "currentVersionId">;
 
 export const projectKeys = {
   all: ["projects"],
