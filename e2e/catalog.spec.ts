@@ -10,6 +10,7 @@ import {
 } from "@mixver/testkit/serverProcess";
 
 import { expectAccessible } from "./support/accessibility";
+import { button, openTab } from "./support/controls";
 import { test as base, expect } from "./support/fixtures";
 
 const test = base.extend<object, { site: MusicSite }>({
@@ -41,35 +42,33 @@ test("acceptance check 12: a UPC of 11 digits is rejected", async ({
   const project = await account.createProject("Salt");
   const version = await account.upload(project.id);
   const page = await openApp(`/version/${version.id}`);
-  const button = (name: string) =>
-    page.getByRole("button", { name, exact: true });
 
   await page.getByRole("radio", { name: "Released" }).click();
   await expect(page.getByLabel("Title")).toHaveValue("Salt");
   await page.getByLabel("ISRC").fill(" isrc us-s1z-99-00001 ");
   await page.getByLabel("UPC").fill("36000291452");
-  await button("Add to catalog").click();
+  await button(page, "Add to catalog").click();
   await expect(page.getByRole("alert")).toHaveText(
     "A UPC has 12 or 13 digits, not 11",
   );
-  await expect(button("Add to catalog")).toBeEnabled();
+  await expect(button(page, "Add to catalog")).toBeEnabled();
   await page.getByLabel("UPC").click();
   await expectAccessible(page);
   expect(await account.get("/catalog")).toMatchObject({ items: [] });
 
   await page.getByLabel("UPC").fill("036000291459");
   await expect(page.getByText("The check digit doesn't match")).toBeVisible();
-  await button("Add to catalog").click();
-  await page.getByRole("tab", { name: "Releases" }).click();
+  await button(page, "Add to catalog").click();
+  await openTab(page, "Releases");
   await page.getByRole("radio", { name: "Catalog" }).click();
   await page
     .getByRole("button", { name: /Salt.*US-S1Z-99-00001.*036000291459/ })
     .click();
-  await button("Delete item").click();
-  await button("Delete").click();
-  await button("Add catalog item").click();
+  await button(page, "Delete item").click();
+  await button(page, "Delete").click();
+  await button(page, "Add catalog item").click();
   await page.getByLabel("Title").fill("Air");
-  await button("Save").click();
+  await button(page, "Save").click();
   await expect
     .poll(() => account.get("/catalog"))
     .toMatchObject({ items: [{ title: "Air", source: "manual" }] });
@@ -85,28 +84,26 @@ test("sync says what changed, and a failure keeps everything", async ({
     "/album/tides": albumPage("Tides", { datePublished: "2024-05-03" }),
   };
   const page = await openApp("/releases");
-  const button = (name: string) =>
-    page.getByRole("button", { name, exact: true });
-  const sync = button("Sync from profile");
+  const sync = button(page, "Sync from profile");
 
   await page.getByRole("radio", { name: "Catalog" }).click();
   await sync.click();
   await expect(page.getByRole("alert")).toContainText(
     "Add your streaming profile link",
   );
-  await button("Settings").click();
+  await button(page, "Settings").click();
   await page.getByLabel("Profile link").fill(`Hear me: ${site.url}/artist`);
-  await button("Save link").click();
+  await button(page, "Save link").click();
   await expect(page.getByLabel("Profile link")).toHaveValue(
     `${site.url}/artist`,
   );
-  await page.getByRole("tab", { name: "Releases" }).click();
+  await openTab(page, "Releases");
   await sync.click();
   await expect(page.getByText("Added 1: “Tides”")).toBeVisible();
 
   await page.getByRole("button", { name: /^Tides/ }).click();
   await page.getByLabel("UPC").fill("036000291452");
-  await button("Save").click();
+  await button(page, "Save").click();
   site.pages["/artist"] = profilePage({
     "/album/tides": "",
     "/album/air": "Air",

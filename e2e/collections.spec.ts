@@ -2,6 +2,7 @@ import type { Collection } from "@mixver/contract/collections";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { expectAccessible } from "./support/accessibility";
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("a collection is made and ordered offline, then played in order", async ({
@@ -22,8 +23,6 @@ test("a collection is made and ordered offline, then played in order", async ({
   await account.upload(closer.id, bounce);
 
   const page = await openApp("/projects");
-  const button = (name: string) =>
-    page.getByRole("button", { name, exact: true });
   const tracks = page
     .getByRole("list", { name: "Tracks" })
     .getByRole("listitem");
@@ -32,25 +31,25 @@ test("a collection is made and ordered offline, then played in order", async ({
   await expect(page.getByText("No collections yet")).toBeVisible();
 
   await context.setOffline(true);
-  await button("New collection").click();
+  await button(page, "New collection").click();
   await page.getByLabel("Title").fill("Tides");
   await page.getByRole("radio", { name: "EP" }).click();
-  await button("Create").click();
-  await button("Add projects").click();
+  await button(page, "Create").click();
+  await button(page, "Add projects").click();
   for (const name of ["Closer", "Outtake", "Opener", "Sketch"]) {
     await page.getByRole("checkbox", { name }).click();
     await expect(page.getByRole("checkbox", { name })).toBeChecked();
   }
   await expectAccessible(page);
-  await button("Done").click();
-  await button("Arrange").click();
-  await button("Remove Outtake").click();
+  await button(page, "Done").click();
+  await button(page, "Arrange").click();
+  await button(page, "Remove Outtake").click();
   await expect(tracks).toHaveText([/Closer/, /Opener/, /Sketch/]);
-  await button("Move Closer down").click();
+  await button(page, "Move Closer down").click();
   await expect(tracks).toHaveText([/Opener/, /Closer/, /Sketch/]);
-  await button("Move Sketch up").click();
+  await button(page, "Move Sketch up").click();
   await expect(tracks).toHaveText([/Opener/, /Sketch/, /Closer/]);
-  await button("Done").click();
+  await button(page, "Done").click();
 
   await context.setOffline(false);
   const saved = async () =>
@@ -64,34 +63,34 @@ test("a collection is made and ordered offline, then played in order", async ({
   ]);
 
   const nowPlaying = page.getByRole("region", { name: "Now playing" });
-  await button("Play in order").click();
+  await button(page, "Play in order").click();
   await expect(nowPlaying).toContainText("v1 · Opener");
   await nowPlaying.getByRole("button", { name: "Next" }).click();
   await expect(nowPlaying).toContainText("v1 · Closer");
-  await button("Play Opener").click();
-  await expect(button("Pause Opener")).toBeVisible();
+  await button(page, "Play Opener").click();
+  await expect(button(page, "Pause Opener")).toBeVisible();
   await expectAccessible(page);
 
-  await button("Collection actions").click();
-  await button("Rename").click();
+  await button(page, "Collection actions").click();
+  await button(page, "Rename").click();
   await page.getByLabel("Title").fill("High Tides");
-  await button("Save").click();
+  await button(page, "Save").click();
   await expect(page.getByRole("heading", { name: "High Tides" })).toBeVisible();
 
   await page.getByRole("button", { name: /^Sketch/ }).click();
-  await button("Add to collection").click();
+  await button(page, "Add to collection").click();
   await page.getByRole("checkbox", { name: "High Tides" }).click();
-  await button("New collection").click();
+  await button(page, "New collection").click();
   await page.getByLabel("Title").fill("Demos");
-  await button("Create").click();
+  await button(page, "Create").click();
   await expect(page.getByRole("checkbox", { name: "Demos" })).toBeChecked();
-  await button("Done").click();
-  await button("Back").click();
+  await button(page, "Done").click();
+  await button(page, "Back").click();
   await expect(tracks).toHaveText([/Opener/, /Closer/]);
 
-  await button("Collection actions").click();
-  await button("Delete collection").click();
-  await button("Delete").click();
+  await button(page, "Collection actions").click();
+  await button(page, "Delete collection").click();
+  await button(page, "Delete").click();
   await expect(page.getByRole("button", { name: /^Demos/ })).toBeVisible();
   await expectAccessible(page);
   await expect

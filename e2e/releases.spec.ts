@@ -1,6 +1,7 @@
 import type { Release } from "@mixver/contract/releases";
 
 import { expectAccessible } from "./support/accessibility";
+import { button, openTab, shown } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 // Far west of UTC, where a date read as a moment would fall a day early.
@@ -12,51 +13,47 @@ test("acceptance check 9: three ticks show 3/6, also after a restart", async ({
 }) => {
   const project = await account.createProject("Salt");
   const page = await openApp("/releases");
-  const button = (name: string) =>
-    page.getByRole("button", { name, exact: true });
-  const shown = (text: string) =>
-    page.getByText(text, { exact: true }).filter({ visible: true });
 
-  await button("New release").click();
+  await button(page, "New release").click();
   await page.getByLabel("Title").fill("Tides");
   await page.getByLabel("Target date").fill("01/04/2027");
-  await button("Create").click();
+  await button(page, "Create").click();
   await expect(page.getByRole("alert")).toContainText(
     "1 April 2027 or 4 January 2027",
   );
   await page.getByLabel("Target date").fill("2027-04-01");
-  await button("Create").click();
-  await expect(shown("0/6")).toBeVisible();
-  await expect(shown("Planned")).toBeVisible();
+  await button(page, "Create").click();
+  await expect(shown(page, "0/6")).toBeVisible();
+  await expect(shown(page, "Planned")).toBeVisible();
 
   for (const name of ["Mixing done", "Mastering done", "Artwork ready"]) {
     await page.getByRole("checkbox", { name }).click();
   }
-  await expect(shown("3/6")).toBeVisible();
+  await expect(shown(page, "3/6")).toBeVisible();
   await page.reload();
-  await expect(shown("3/6")).toBeVisible();
-  await expect(shown("In progress")).toBeVisible();
-  await expect(shown("Target 1 Apr 2027")).toBeVisible();
+  await expect(shown(page, "3/6")).toBeVisible();
+  await expect(shown(page, "In progress")).toBeVisible();
+  await expect(shown(page, "Target 1 Apr 2027")).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole("tab", { name: "Releases" }).click();
+  await openTab(page, "Releases");
   await expect(page.getByRole("button", { name: /Tides.*3\/6/ })).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole("tab", { name: "Home" }).click();
+  await openTab(page, "Home");
   await page
     .getByRole("button", { name: "To do: Stores, Social posts, Press release" })
     .click();
 
-  await button("Add projects").click();
+  await button(page, "Add projects").click();
   await page.getByRole("checkbox", { name: "Salt" }).click();
-  await button("Done").click();
-  await button("Edit release").click();
+  await button(page, "Done").click();
+  await button(page, "Edit release").click();
   await page.getByLabel("UPC").fill("0 36000 29145 2");
   await page.getByLabel("Release date").fill("2 April 2027");
-  await button("Save").click();
-  await button("Mark as released").click();
-  await button("Add to catalog").click();
-  await expect(shown("Out 2 Apr 2027")).toBeVisible();
+  await button(page, "Save").click();
+  await button(page, "Mark as released").click();
+  await button(page, "Add to catalog").click();
+  await expect(shown(page, "Out 2 Apr 2027")).toBeVisible();
 
   const codes = {
     title: "Tides",
