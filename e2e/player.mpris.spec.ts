@@ -4,6 +4,7 @@ import sharp from "sharp";
 import {
   heardOn,
   longClip,
+  openPlayer,
   queueSongs,
   shortlyAfter,
   uploadSongs,
@@ -11,6 +12,7 @@ import {
 } from "@mixver/testkit/listening";
 import type { MediaBus } from "@mixver/testkit/mediaBus";
 
+import { button } from "./support/controls";
 import { expect, test } from "./support/mediaControls";
 
 const TITLES = ["Amber", "Basalt", "Cinder"];
@@ -37,8 +39,6 @@ test("the system's controls drive the queue, and the app always agrees", async (
   await account.call("PUT", `/projects/${songs[0].projectId}/artwork`, green);
   const page = await openApp();
   await queueSongs(page, songs);
-  const button = (name: string) =>
-    page.getByRole("button", { name, exact: true });
   const expectShown = (shown: object) =>
     expect.poll(system.read, QUICKLY).toMatchObject(shown);
   const artwork = async () => {
@@ -67,7 +67,7 @@ test("the system's controls drive the queue, and the app always agrees", async (
   };
 
   await test.step("metadata and artwork", async () => {
-    await button("Play").click();
+    await button(page, "Play").click();
     await expectPlaying("Amber");
     await expectShown({ artist: "Low Tide", album: "Mix 1" });
     await expect.poll(artwork).toBe("green");
@@ -75,7 +75,7 @@ test("the system's controls drive the queue, and the app always agrees", async (
 
   await test.step("pause, seek and play", async () => {
     await system.send("pause");
-    await expect(button("Play")).toBeVisible();
+    await expect(button(page, "Play")).toBeVisible();
     await system.send("position", "42");
     await expectShown({ status: "Paused", positionSec: expect.closeTo(42, 1) });
     await expect(page.getByRole("slider")).toHaveAttribute(
@@ -84,13 +84,13 @@ test("the system's controls drive the queue, and the app always agrees", async (
     );
     expect(await heardOn(page)).toEqual([]);
     await system.send("play");
-    await expect(button("Pause")).toBeVisible();
+    await expect(button(page, "Pause")).toBeVisible();
     await expect
       .poll(() => heardOn(page))
       .toMatchObject([{ positionSec: shortlyAfter(42) }]);
-    await button("Pause").click();
+    await button(page, "Pause").click();
     await expectShown({ status: "Paused" });
-    await button("Play").click();
+    await button(page, "Play").click();
     await expectPlaying("Amber");
   });
 
@@ -104,7 +104,7 @@ test("the system's controls drive the queue, and the app always agrees", async (
   });
 
   await test.step("three unattended advances, round a repeating queue", async () => {
-    await button("Repeat: off").click();
+    await button(page, "Repeat: off").click();
     for (const title of ["Basalt", "Cinder", "Amber"]) {
       await skipToEnd(system);
       await expectPlaying(title);
@@ -118,7 +118,7 @@ test("the system's controls drive the queue, and the app always agrees", async (
   });
 
   await test.step("repeat one", async () => {
-    await button("Repeat: all").click();
+    await button(page, "Repeat: all").click();
     await system.send("position", "90");
     await expectShown({ positionSec: shortlyAfter(90) });
     await skipToEnd(system);
@@ -131,10 +131,10 @@ test("the system's controls drive the queue, and the app always agrees", async (
       let rank = 1;
       Math.random = () => (rank *= 0.999);
     });
-    await button("Shuffle: off").click();
-    await button("Queue").click();
+    await button(page, "Shuffle: off").click();
+    await button(page, "Queue").click();
     await expect(page.getByTestId("queue-row")).toHaveCount(3);
-    await button("Close").click();
+    await button(page, "Close").click();
     for (const title of ["Basalt", "Amber"]) {
       await system.send("next");
       await expectPlaying(title);
@@ -142,9 +142,9 @@ test("the system's controls drive the queue, and the app always agrees", async (
   });
 
   await test.step("signing out clears the controls", async () => {
-    await button("Close the player").click();
+    await button(page, "Close the player").click();
     await page.getByRole("tab", { name: "Settings" }).click();
-    await button("Sign out").click();
+    await button(page, "Sign out").click();
     await expect.poll(system.read).toBeNull();
     expect(await heardOn(page)).toEqual([]);
   });
@@ -186,7 +186,7 @@ test("Play all versions keeps the position and matches loudness from the system'
   await skipToEnd(system);
   await expectMix(2, 0, 0.5);
 
-  await page.getByRole("button", { name: /^Open the player/ }).click();
+  await openPlayer(page);
   await expect(page.getByText("Lossless · Matched −6.0 dB")).toBeVisible();
   await page.getByRole("button", { name: "Queue", exact: true }).click();
   await page.getByRole("button", { name: "Clear queue" }).click();

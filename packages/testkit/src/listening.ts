@@ -1,3 +1,4 @@
+/// <reference lib="dom" />
 import type { Page } from "@playwright/test";
 
 import type { Version } from "@mixver/contract/versions";
@@ -73,6 +74,14 @@ export async function uploadSongs(
   return versions;
 }
 
+export async function openPlayer(page: Page): Promise<void> {
+  await page.getByRole("button", { name: /^Open the player/ }).click();
+  await page.getByRole("button", { name: "Close the player" }).waitFor();
+  await page
+    .getByRole("region", { name: "Now playing" })
+    .waitFor({ state: "hidden" });
+}
+
 /** Adds each version's project to the queue from its own screen. */
 export async function queueSongs(page: Page, songs: Version[]): Promise<void> {
   for (const { projectId } of songs) {
@@ -80,7 +89,7 @@ export async function queueSongs(page: Page, songs: Version[]): Promise<void> {
     await page.getByRole("button", { name: "Add to queue" }).click();
     await page.getByText("Added to the queue").waitFor();
   }
-  await page.getByRole("button", { name: /^Open the player/ }).click();
+  await openPlayer(page);
 }
 
 /** Repeats the stored queue's entries, in place of hundreds of uploads. */

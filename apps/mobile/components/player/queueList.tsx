@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { ListCell } from "@/components/ui/listCell";
 import type { QueueEntry } from "@/lib/player/queue";
 import { usePlayerStore } from "@/stores/playerStore";
 import { LiftedRow, QueueRow } from "./queueRow";
@@ -35,6 +36,7 @@ export function QueueList(): ReactElement {
       <FlashList
         ref={list}
         data={entries}
+        CellRendererComponent={ListCell}
         keyExtractor={({ key }) => String(key)}
         initialScrollIndex={firstShown}
         maintainVisibleContentPosition={NO_ANCHORING}
