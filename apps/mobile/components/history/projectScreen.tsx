@@ -58,11 +58,10 @@ function History({
       <Section
         title="Versions"
         action={
-          <View className="flex-row gap-2">
+          <View className="flex-1 flex-row flex-wrap justify-end gap-2">
             {canCompare && (
               <Button
                 label="Compare"
-                icon="repeat"
                 variant="outline"
                 size="small"
                 onPress={() => router.push(`/project/${project.id}/compare`)}
