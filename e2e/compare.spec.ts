@@ -1,8 +1,8 @@
 import { heardOn, longClip, watchAudio } from "@mixver/testkit/listening";
 
 import { expectAccessible } from "./support/accessibility";
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { button } from "./support/versions";
 
 test("Compare switches at the same position, matched, clamped and looped", async ({
   account,

@@ -3,8 +3,9 @@ import { join } from "node:path";
 import { watchAudio, type WatchedPage } from "@mixver/testkit/listening";
 import { CHECKOUT } from "@mixver/testkit/serverProcess";
 
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { button, pick } from "./support/versions";
+import { pick } from "./support/versions";
 
 const FILES = [
   { name: "aiff-24-48k.aiff", durationSec: 2.207, peakDbfs: -7.65 },

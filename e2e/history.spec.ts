@@ -2,14 +2,13 @@ import type { Project } from "@mixver/contract/projects";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { expectAccessible } from "./support/accessibility";
+import { button, field } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
-  button,
   confirmWith,
   fileOnDisk,
   pick,
   storedVersions,
-  textbox,
   versionRow,
   versionRows,
 } from "./support/versions";
@@ -47,7 +46,7 @@ test("acceptance check 2: two uploads are Mix 1 and Mix 2, and 2 is current", as
   });
 
   await test.step("the change log's first line joins the history", async () => {
-    await textbox(page, "Change log").fill("\nKick tighter\nBass down 1 dB");
+    await field(page, "Change log").fill("\nKick tighter\nBass down 1 dB");
     await button(page, "Back").click();
     await expect(versionRow(page, 1)).toContainText(/Current.*Kick tighter/);
     await expect(versionRow(page, 1)).not.toContainText("Bass down");

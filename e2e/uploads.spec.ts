@@ -7,9 +7,9 @@ import { signUp, type ApiClient } from "@mixver/testkit/client";
 import { startServerProcess } from "@mixver/testkit/serverProcess";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
-  button,
   fileOnDisk,
   pick,
   sha256,

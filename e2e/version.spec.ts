@@ -7,15 +7,9 @@ import { runMixver } from "@mixver/testkit/serverProcess";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { expectAccessible } from "./support/accessibility";
+import { button, field } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import {
-  button,
-  fileOnDisk,
-  pick,
-  sha256,
-  textbox,
-  versionRow,
-} from "./support/versions";
+import { fileOnDisk, pick, sha256, versionRow } from "./support/versions";
 
 test("acceptance check 4: Master shows on the card, and Mixing drops by 1", async ({
   account,
@@ -38,7 +32,7 @@ test("acceptance check 4: Master shows on the card, and Mixing drops by 1", asyn
   await card.click();
   await versionRow(page, 1).getByText("Mix 1").click();
   await test.step("an emptied label goes back to Mix 1", async () => {
-    const label = textbox(page, "Label");
+    const label = field(page, "Label");
     await label.fill("Final ");
     await expect.poll(stored).toMatchObject({ label: "Final" });
     await expect(label).toHaveValue("Final ");
@@ -52,7 +46,7 @@ test("acceptance check 4: Master shows on the card, and Mixing drops by 1", asyn
 
   await test.step("Released offers a catalog item", async () => {
     await page.getByRole("radio", { name: "Released" }).click();
-    await expect(textbox(page, "Title")).toHaveValue("Night Drive");
+    await expect(field(page, "Title")).toHaveValue("Night Drive");
   });
 });
 
@@ -74,14 +68,14 @@ test("acceptance check 11: notes edited offline are saved on reconnecting", asyn
   // The page itself still loads, as an installed app does.
   const api = (url: URL) => !url.pathname.startsWith("/app");
   await page.route(api, (route) => route.abort("internetdisconnected"));
-  await textbox(page, "Notes").fill("Vocal too wet in verse 2");
-  await textbox(page, "Change log").fill("Still typi");
+  await field(page, "Notes").fill("Vocal too wet in verse 2");
+  await field(page, "Change log").fill("Still typi");
   await expect(page.getByText(/Offline · .* waiting/)).toBeVisible();
   await expect(page.getByText("Kept on this device")).toBeVisible();
 
   await page.reload();
-  await expect(textbox(page, "Notes")).toHaveValue("Vocal too wet in verse 2");
-  await expect(textbox(page, "Change log")).toHaveValue("Still typi");
+  await expect(field(page, "Notes")).toHaveValue("Vocal too wet in verse 2");
+  await expect(field(page, "Change log")).toHaveValue("Still typi");
   await button(page, "Back").click();
   await expect(versionRow(page, 1)).toContainText("Still typi");
   await expect(button(page, "Upload version")).toBeDisabled();
@@ -90,14 +84,14 @@ test("acceptance check 11: notes edited offline are saved on reconnecting", asyn
   expect(await stored()).toMatchObject({ notes: "", changeLog: "" });
 
   await account.patch(`/versions/${id}`, { changeLog: "From the laptop" });
-  await textbox(page, "Label").fill("Typed, never left");
+  await field(page, "Label").fill("Typed, never left");
   await page.unroute(api);
   await expect.poll(stored).toMatchObject({
     notes: "Vocal too wet in verse 2",
     changeLog: expect.stringMatching(/From the laptop.*Still typi/s),
     label: "Typed, never left",
   });
-  await expect(textbox(page, "Change log")).toHaveValue(/laptop.*Still typi/s);
+  await expect(field(page, "Change log")).toHaveValue(/laptop.*Still typi/s);
   await expect(page.getByText("Saved", { exact: true })).toBeVisible();
 });
 

@@ -1,17 +1,13 @@
 import { createHash } from "node:crypto";
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import type { Version, VersionPage } from "@mixver/contract/versions";
 import type { ApiClient } from "@mixver/testkit/client";
 import { scratchFolder } from "@mixver/testkit/serverProcess";
 
-export const button = (within: Page | Locator, name: string) =>
-  within.getByRole("button", { name, exact: true });
-
-export const textbox = (page: Page, name: string) =>
-  page.getByRole("textbox", { name, exact: true });
+import { button } from "./controls";
 
 export const versionRows = (page: Page) =>
   page.getByTestId("version-row").filter({ visible: true });
