@@ -2,6 +2,8 @@ import cookie from "@fastify/cookie";
 import cors from "@fastify/cors";
 import Fastify, { type FastifyInstance } from "fastify";
 
+import { REQUEST_LIMITS } from "@mixver/contract/common";
+
 import type { Context } from "./context";
 import { AppError } from "./errors";
 import { registerRoutes } from "./routes";
@@ -9,8 +11,6 @@ import { acceptBodies } from "./routes/support/bodies";
 import { sendRefusal } from "./routes/support/refusals";
 import { requireSignIn } from "./routes/support/requireSignIn";
 
-/** Enough for one part of an upload over a poor mobile connection. */
-const REQUEST_TIMEOUT_MS = 15 * 60 * 1000;
 const LONGEST_URL_PART = 500;
 
 // A route may replace any of these.
@@ -28,7 +28,7 @@ export function buildApp(ctx: Context): FastifyInstance {
   const { log, settings } = ctx;
   const app = Fastify({
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: REQUEST_LIMITS.timeMs,
     routerOptions: { maxParamLength: LONGEST_URL_PART },
     frameworkErrors: (...failure) => sendRefusal(log, ...failure),
     // Spares loading Ajv and the serializer at start.

@@ -46,7 +46,9 @@ export interface CodeSent {
 }
 
 const email = line("E-mail", ACCOUNT_LIMITS.email)
-  .lowercase()
+  .transform((text: unknown) =>
+    typeof text === "string" ? text.toLowerCase() : text,
+  )
   .required("Enter your e-mail address")
   .email("That does not look like an e-mail address");
 

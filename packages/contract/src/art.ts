@@ -1,6 +1,6 @@
-import { number, object, type InferType } from "yup";
+import { object, type InferType } from "yup";
 
-import { idSchema, line } from "./common";
+import { figure, idSchema, line } from "./common";
 
 export const ART_LIMITS = {
   prompt: 400,
@@ -42,7 +42,7 @@ export const artRequestSchema = artPromptSchema.shape({
 export type ArtRequest = InferType<typeof artRequestSchema>;
 
 export const artChoiceSchema = object({
-  concept: number()
+  concept: figure()
     .integer()
     .min(0)
     .max(CONCEPTS_PER_JOB - 1)

@@ -1,6 +1,6 @@
-import { array, number, object, type InferType } from "yup";
+import { array, object, type InferType } from "yup";
 
-import { idSchema, line, longText } from "./common";
+import { figure, idSchema, line, longText } from "./common";
 import { SHARING_LIMITS, type SharedComment } from "./sharing";
 
 export interface Comment extends SharedComment {
@@ -22,7 +22,7 @@ export interface CommentNotice {
 
 export const newCommentSchema = object({
   id: idSchema,
-  timeSec: number()
+  timeSec: figure()
     .typeError("The time must be a number of seconds")
     .required("Say at what time the comment belongs"),
   text: longText("A comment", SHARING_LIMITS.commentText)

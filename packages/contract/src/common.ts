@@ -1,4 +1,24 @@
-import { number, object, string, type StringSchema } from "yup";
+import {
+  number,
+  object,
+  setLocale,
+  string,
+  type NumberSchema,
+  type StringSchema,
+} from "yup";
+
+const TYPE_WORDS: Record<string, string> = {
+  array: "a list",
+  boolean: "true or false",
+  number: "a number",
+  object: "an object",
+  string: "text",
+};
+
+// yup's own wording is for programmers, and repeats the whole wrong value.
+setLocale({
+  mixed: { notType: ({ path, type }) => `${path} must be ${TYPE_WORDS[type]}` },
+});
 
 export interface Page<Item> {
   items: Item[];
@@ -14,14 +34,29 @@ export const PAGE_SIZE = { default: 50, max: 200 } as const;
 export const REQUEST_LIMITS = {
   jsonBytes: 1024 * 1024,
   jsonDepth: 8,
+  /** Fields and list items, all together. */
+  jsonValues: 5000,
+  /** Enough for one part of an upload over a poor mobile connection. */
+  timeMs: 15 * 60 * 1000,
   idempotencyKey: 200,
   /** How long a create can be replayed; a phone may be away for months. */
   idempotencyKeyDays: 365,
 } as const;
 
+/** A number, or its digits as text. yup alone would read "1 23" as 123. */
+export function figure(): NumberSchema {
+  return number().transform((_cast: unknown, typed: unknown) => {
+    if (typeof typed === "number" || typed === null) return typed;
+    if (typed === "") return undefined;
+    const isPlain =
+      typeof typed === "string" && /^ *-?\d+(\.\d+)? *$/.test(typed);
+    return isPlain ? Number(typed) : NaN;
+  });
+}
+
 export const pageQuerySchema = object({
   cursor: string().max(500),
-  limit: number()
+  limit: figure()
     .integer()
     .min(1)
     .max(PAGE_SIZE.max)
@@ -43,7 +78,6 @@ export function countCharacters(text: string): number {
 export function longText(label: string, max: number): StringSchema {
   return string()
     .label(label)
-    .typeError(`${label} must be text`)
     .test(
       "length",
       `${label} can be at most ${max} characters`,

@@ -1,18 +1,19 @@
-import { array, number, object, type InferType } from "yup";
+import { array, object, type InferType } from "yup";
 
+import { figure } from "./common";
 import type { Loudness } from "./versions";
 
 // A 32-bit float file can hold any level between these.
-const level = number().min(-1000).max(1000);
+const level = figure().min(-1000).max(1000);
 
 export const LOUDNESS_LIMITS = { curvePoints: 1000, seconds: 86_400 } as const;
 
 export const measurementSchema = object({
   integratedLufs: level.nullable().defined(),
   peakDbfs: level.nullable().defined(),
-  measuredSec: number().min(0).max(LOUDNESS_LIMITS.seconds).required(),
+  measuredSec: figure().min(0).max(LOUDNESS_LIMITS.seconds).required(),
   shortTerm: object({
-    stepSec: number().positive().max(LOUDNESS_LIMITS.seconds).required(),
+    stepSec: figure().positive().max(LOUDNESS_LIMITS.seconds).required(),
     lufs: array(level.required()).max(LOUDNESS_LIMITS.curvePoints).required(),
   }).required(),
 });

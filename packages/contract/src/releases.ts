@@ -64,12 +64,6 @@ export const releasePatchSchema = object({
   releaseDate: calendarDateField("Release date"),
   /** Only the milestones that changed. */
   milestones: object(eachMilestone(() => boolean()))
-    // yup would take a key named "constructor" for one of the schema's fields.
-    .transform((ticks: Partial<Milestones> | null, _typed, schema) =>
-      ticks && schema.isType(ticks)
-        ? eachMilestone((name) => ticks[name])
-        : ticks,
-    )
     .default(undefined)
     .optional(),
   status: string().oneOf(RELEASE_STATUSES),

@@ -1,7 +1,6 @@
 import {
   array,
   boolean,
-  number,
   object,
   string,
   type InferType,
@@ -10,6 +9,7 @@ import {
 
 import {
   countCharacters,
+  figure,
   idSchema,
   line,
   longText,
@@ -172,7 +172,7 @@ export function uploadRefusal(
 }
 
 const fileName = longText("File name", VERSION_LIMITS.fileName);
-const sizeBytes = number().label("File size").integer().min(0);
+const sizeBytes = figure().label("File size").integer().min(0);
 
 export const newVersionSchema = object({
   id: idSchema,
@@ -186,7 +186,7 @@ export const retrySchema = object({ restart: boolean(), fileName, sizeBytes });
 export type Retry = InferType<typeof retrySchema>;
 
 export const partQuerySchema = object({
-  part: number().integer().min(1).required(),
+  part: figure().integer().min(1).required(),
 });
 
 export const versionListQuerySchema = pageQuerySchema.shape({

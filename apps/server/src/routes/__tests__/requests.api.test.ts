@@ -1,13 +1,16 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
 import { beforeEach, describe, expect, test } from "vitest";
 import { number, object } from "yup";
 
 import { REQUEST_LIMITS } from "@mixver/contract/common";
 
 import { useTestServer } from "../../__tests__/harness";
+import { buildApp } from "../../app";
+import { DAY_MS } from "../../durations";
 import { parse } from "../support/input";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const server = useTestServer();
 let account;
 
@@ -87,9 +90,67 @@ test("JSON is held to its size and depth", async () => {
   expect((await postText(nested(100_000))).status).toBe(400);
 });
 
+test("JSON is held to its number of values", async () => {
+  const holding = (values) =>
+    JSON.stringify({ title: "A", x: Array(values - 2).fill(0) });
+  const { jsonValues } = REQUEST_LIMITS;
+  expect((await postText(holding(jsonValues))).status).toBe(201);
+  expect((await postText(holding(jsonValues + 1))).status).toBe(413);
+});
+
+test("text is stored as it was compared, or refused", async () => {
+  expect((await account.createProject("a\ud83db")).title).toBe("a\ufffdb");
+  const latin1 = Buffer.from('{"title":"Café"}', "latin1");
+  expect((await postText(latin1)).body.error.message).toContain("UTF-8");
+});
+
+test.each(["application/json", "text/plain"])(
+  "a call with no body may name %s",
+  async (type) => {
+    const { id } = await account.createProject();
+    const { status } = await account.send(
+      "DELETE",
+      `/projects/${id}`,
+      undefined,
+      {
+        "content-type": type,
+      },
+    );
+    expect(status).toBe(204);
+  },
+);
+
+test("a request that does not arrive in time gets 408", async () => {
+  const app = buildApp(server.ctx);
+  expect(app.server.requestTimeout).toBe(REQUEST_LIMITS.timeMs);
+  Object.assign(app.server, {
+    requestTimeout: 50,
+    headersTimeout: 50,
+    connectionsCheckingInterval: 10,
+  });
+  const url = await app.listen({ host: "127.0.0.1", port: 0 });
+  const unfinished = request(`${url}/auth/code`, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+  });
+  unfinished.write("{");
+  const [response] = await once(unfinished, "response");
+  expect(response.resume().statusCode).toBe(408);
+  await app.close();
+});
+
 test("a client's id is kept, and cannot be taken twice", async () => {
   const id = randomUUID();
   expect((await account.createProject("A", { id })).id).toBe(id);
+  for (const [length, status] of [
+    [15, 400],
+    [16, 201],
+    [40, 201],
+    [41, 400],
+  ]) {
+    const body = { id: "a".repeat(length), title: "A" };
+    expect((await account.send("POST", "/projects", body)).status).toBe(status);
+  }
   const other = await server.signUp();
   const { status } = await other.send("POST", "/projects", { id, title: "B" });
   expect(status).toBe(409);

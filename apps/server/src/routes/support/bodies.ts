@@ -1,48 +1,59 @@
-import type { FastifyInstance } from "fastify";
+import { isUtf8 } from "node:buffer";
+import { promisify } from "node:util";
+import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import { REQUEST_LIMITS } from "@mixver/contract/common";
 
 import { AppError } from "../../errors";
 
-function nestsDeeper(value: unknown, levels: number): boolean {
-  if (typeof value !== "object" || value === null) return false;
-  return (
-    levels === 0 ||
-    Object.values(value).some((inner) => nestsDeeper(inner, levels - 1))
-  );
+const { jsonBytes, jsonDepth, jsonValues } = REQUEST_LIMITS;
+
+/** Before validation, whose cost grows with every value. */
+function assertWithinLimits(body: unknown): void {
+  let values = 0;
+  function visit(value: unknown, depth: number): void {
+    if (typeof value !== "object" || value === null) return;
+    if (depth > jsonDepth) {
+      throw new AppError("invalid", `JSON can nest ${jsonDepth} deep.`);
+    }
+    const inner = Object.values(value);
+    if ((values += inner.length) > jsonValues) {
+      throw new AppError("too_large", `JSON can hold ${jsonValues} values.`);
+    }
+    for (const each of inner) visit(each, depth + 1);
+  }
+  visit(body, 1);
+}
+
+/** Many clients name a content type on a call that has no body. */
+function hasNoBody({ headers }: FastifyRequest): boolean {
+  return !headers["transfer-encoding"] && !Number(headers["content-length"]);
 }
 
 /** JSON is parsed, within its limits; bytes are left as the unread stream. */
 export function acceptBodies(app: FastifyInstance): void {
-  const { jsonBytes, jsonDepth } = REQUEST_LIMITS;
-  const parseJson = app.getDefaultJsonParser("error", "error");
+  const parseJson = promisify(app.getDefaultJsonParser("error", "error"));
   app.removeAllContentTypeParsers();
-
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     "application/json",
-    { parseAs: "string", bodyLimit: jsonBytes },
-    (request, text, done) => {
-      // Many clients name a content type on a call that has no body.
-      if (text === "") return done(null, undefined);
-      parseJson(request, text, (error, body) =>
-        nestsDeeper(body, jsonDepth)
-          ? done(new AppError("invalid", `JSON can nest ${jsonDepth} deep.`))
-          : done(error, body),
-      );
+    { parseAs: "buffer", bodyLimit: jsonBytes },
+    async (request: FastifyRequest, bytes: Buffer) => {
+      if (bytes.length === 0) return undefined;
+      if (!isUtf8(bytes)) throw new AppError("invalid", "JSON must be UTF-8.");
+      const body: unknown = await parseJson(request, bytes.toString());
+      assertWithinLimits(body);
+      return body;
     },
   );
   app.addContentTypeParser(
-    /^(application\/octet-stream|image\/)/,
+    /^(application\/octet-stream|audio\/|image\/)/,
     (_request, stream, done) => done(null, stream),
   );
-  app.addContentTypeParser("*", ({ headers }, _stream, done) =>
-    headers["content-length"] === "0"
-      ? done(null, undefined)
-      : done(
-          new AppError(
-            "unsupported_format",
-            "Send application/json, or application/octet-stream for a file.",
-          ),
-        ),
-  );
+  app.addContentTypeParser("*", async (request: FastifyRequest) => {
+    if (hasNoBody(request)) return undefined;
+    throw new AppError(
+      "unsupported_format",
+      "Send application/json, or application/octet-stream for a file.",
+    );
+  });
 }

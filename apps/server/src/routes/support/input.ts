@@ -4,14 +4,18 @@ import { ValidationError, type AnyObjectSchema, type InferType } from "yup";
 
 import { AppError } from "../../errors";
 
-/** yup takes a key such as "constructor" for a field of the schema, and throws. */
-function withoutInheritedNames(value: unknown): unknown {
+/**
+ * yup takes a key such as "constructor" for a field of the schema, and throws.
+ * Half of a cut emoji would be stored as other text than was compared.
+ */
+function tidied(value: unknown): unknown {
+  if (typeof value === "string") return Buffer.from(value).toString();
   if (typeof value !== "object" || value === null) return value;
-  if (Array.isArray(value)) return value.map(withoutInheritedNames);
+  if (Array.isArray(value)) return value.map(tidied);
   return Object.fromEntries(
     Object.entries(value)
       .filter(([name]) => !(name in Object.prototype))
-      .map(([name, inner]) => [name, withoutInheritedNames(inner)]),
+      .map(([name, inner]) => [name, tidied(inner)]),
   );
 }
 
@@ -25,8 +29,9 @@ export function parse<Schema extends AnyObjectSchema>(
     throw new AppError("invalid", "The body must be a JSON object.");
   }
   try {
-    return schema.validateSync(withoutInheritedNames(input), {
+    return schema.validateSync(tidied(input), {
       abortEarly: false,
+      disableStackTrace: true,
       stripUnknown: true,
     });
   } catch (error) {
