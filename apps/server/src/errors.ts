@@ -1,7 +1,6 @@
 export type ErrorKind =
   | "invalid"
   | "unauthorized"
-  | "forbidden"
   | "not_found"
   | "conflict"
   | "limit_reached"
@@ -50,6 +49,13 @@ export function errorCode(error: unknown): string | undefined {
   return error instanceof Error && "code" in error
     ? String(error.code)
     : undefined;
+}
+
+/** By the codes of the system, SQLite and PostgreSQL. */
+export function isDiskFull(error: unknown): boolean {
+  return /^(ENOSPC|EDQUOT|SQLITE_FULL|SQLITE_IOERR_SHMSIZE|53100)$/.test(
+    errorCode(error) ?? "",
+  );
 }
 
 export function errorMessage(error: unknown): string {

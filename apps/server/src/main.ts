@@ -4,7 +4,7 @@ import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 
 import type { Context } from "./context";
-import { errorCode, errorMessage, SetupError } from "./errors";
+import { errorCode, errorMessage, isDiskFull, SetupError } from "./errors";
 import { packagePath } from "./packageRoot";
 import { readSettings, type Settings } from "./settings";
 
@@ -93,6 +93,10 @@ try {
     console.error(`mixver: ${problem}. See mixver --help.`);
   } else if (error instanceof SetupError) {
     console.error(`mixver: ${error.message}`);
+  } else if (isDiskFull(error)) {
+    console.error(
+      "mixver: The disk is full. Free some space, and run this again.",
+    );
   } else {
     throw error;
   }

@@ -19,9 +19,9 @@ import { createMail } from "./adapters/mail";
 import type { MediaStore } from "./adapters/mediaStore";
 import { createProfilePages } from "./adapters/profilePages";
 import type { Adapters, Context } from "./context";
-import { errorMessage, SetupError } from "./errors";
+import { errorMessage, isDiskFull, SetupError } from "./errors";
 import { createEvents } from "./events";
-import { hasStoredOriginals } from "./repos/projects";
+import { hasStoredOriginals } from "./repos/originals";
 import type { Db, Tables } from "./repos/schema";
 import { settleServerValue } from "./repos/serverValues";
 import type { Settings } from "./settings";
@@ -35,7 +35,8 @@ async function explained<Result>(
     return await step();
   } catch (cause) {
     if (cause instanceof SetupError) throw cause;
-    throw new SetupError(`${problem}: ${errorMessage(cause)}`, { cause });
+    const reason = isDiskFull(cause) ? "the disk is full" : errorMessage(cause);
+    throw new SetupError(`${problem}: ${reason}`, { cause });
   }
 }
 

@@ -44,6 +44,9 @@ function stopRequested(): Promise<void> {
 }
 
 export function serve(settings: Settings): Promise<number> {
+  // A log on a full disk or a closed pipe must not end the server, and there is
+  // nowhere left to report it.
+  process.stderr.on("error", () => {});
   return withContext(settings, async (ctx) => {
     const stopping = stopRequested();
     const server = await startServer(ctx);

@@ -114,8 +114,9 @@ export function createDiskStore(dataDir: string): MediaStore {
 
     remove: (key) => rm(pathOf(key), { force: true }),
 
+    // Tried again when a job that is still running puts a file there.
     removePrefix: (prefix) =>
-      rm(pathOf(prefix), { recursive: true, force: true }),
+      rm(pathOf(prefix), { recursive: true, force: true, maxRetries: 5 }),
 
     async freeBytes() {
       const { bavail, bsize } = await statfs(root);
@@ -153,8 +154,6 @@ export function createDiskStore(dataDir: string): MediaStore {
       }
       await syncFolder(dirname(path));
     },
-
-    abortUpload: (upload) => rm(partialPath(upload), { force: true }),
   };
   return store;
 }

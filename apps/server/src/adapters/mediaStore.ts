@@ -66,8 +66,6 @@ export interface MediaStore {
   ): Promise<string>;
   /** Takes every part's tag, in order. Calling it again does no harm. */
   completeUpload(upload: Upload, tags: string[]): Promise<void>;
-  /** Drops the parts, and never touches a completed file. */
-  abortUpload(upload: Upload): Promise<void>;
 }
 
 export class MissingMediaError extends Error {

@@ -188,10 +188,6 @@ export function createS3Store(
         throw new MissingMediaError(Key);
       }
     },
-
-    async abortUpload({ key: Key, uploadId: UploadId }) {
-      await unlessGone(s3.abortMultipartUpload({ Bucket, Key, UploadId }));
-    },
   };
   return store;
 }

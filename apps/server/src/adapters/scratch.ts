@@ -1,9 +1,10 @@
 import { mkdir, mkdtemp, readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 
+import { HOUR_MS } from "../durations";
 import { unlessMissing } from "./files";
 
-const ABANDONED_AFTER_MS = 6 * 60 * 60 * 1000;
+const ABANDONED_AFTER_MS = 6 * HOUR_MS;
 
 export async function withScratchIn<Result>(
   parent: string,

@@ -1,4 +1,5 @@
 import type { Context } from "../context";
+import { HOUR_MS } from "../durations";
 import {
   finishJob,
   LEASE_MS,
@@ -10,7 +11,7 @@ import type { JobHandler } from "./handler";
 
 export const MAX_ATTEMPTS = 5;
 const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 60 * 60 * 1000;
+const LONGEST_RETRY_MS = HOUR_MS;
 
 /** Runs a leased job once, and records what is to happen to it next. */
 export async function attemptJob(

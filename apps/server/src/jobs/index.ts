@@ -1,12 +1,11 @@
+import { HOUR_MS } from "../durations";
 import { tidyUp } from "../services/housekeeping";
-import { REMOVE_MEDIA_JOB } from "../services/jobs";
+import { REMOVE_MEDIA_JOB, removeMedia } from "../services/mediaRemoval";
 import type { JobHandlers } from "./handler";
 import { versionJobs } from "./versionJobs";
 
-const HOUR_MS = 60 * 60 * 1000;
-
 export const jobHandlers: JobHandlers = {
   ...versionJobs,
-  [REMOVE_MEDIA_JOB]: { run: (ctx, prefix) => ctx.media.removePrefix(prefix) },
+  [REMOVE_MEDIA_JOB]: { run: removeMedia },
   tidyUp: { run: tidyUp, everyMs: HOUR_MS },
 };

@@ -1,12 +1,12 @@
 import { SOCKET_LIMITS } from "@mixver/contract/events";
 
 import type { Context } from "../context";
+import { MINUTE_MS } from "../durations";
 import { AppError } from "../errors";
 import { ownVersion } from "../services/versions/access";
 import type { Peer } from "./rooms";
 
 const VERSION_ROOM = /^version:([\w-]+)$/;
-const MINUTE_MS = 60_000;
 
 function versionIdOf(room: unknown): string | undefined {
   return typeof room === "string" ? VERSION_ROOM.exec(room)?.[1] : undefined;

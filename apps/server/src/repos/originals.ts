@@ -88,3 +88,13 @@ export async function updateWhileOriginal(
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
+
+export async function hasStoredOriginals(db: Db): Promise<boolean> {
+  const version = await db
+    .selectFrom("versions")
+    .select("id")
+    .where("originalKey", "is not", null)
+    .limit(1)
+    .executeTakeFirst();
+  return version !== undefined;
+}

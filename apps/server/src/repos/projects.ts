@@ -108,13 +108,3 @@ export async function updateProject(
 export async function deleteProject(db: Db, id: string): Promise<void> {
   await db.deleteFrom("projects").where("id", "=", id).execute();
 }
-
-export async function hasStoredOriginals(db: Db): Promise<boolean> {
-  const version = await db
-    .selectFrom("versions")
-    .select("id")
-    .where("originalKey", "is not", null)
-    .limit(1)
-    .executeTakeFirst();
-  return version !== undefined;
-}

@@ -10,7 +10,7 @@ import { AppError, found } from "../errors";
 import { newId } from "../ids";
 import { deleteUser, findUser, insertUser, updateUser } from "../repos/users";
 import { blockedUserIds } from "./blockedUsers";
-import { removeMediaLater } from "./jobs";
+import { removeMediaLater } from "./mediaRemoval";
 import { startSession } from "./sessions";
 import { forgetCodes, redeemCode } from "./signInCodes";
 import { transact } from "./transactions";

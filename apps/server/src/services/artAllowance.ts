@@ -5,6 +5,7 @@ import {
 } from "@mixver/contract/art";
 
 import type { Context } from "../context";
+import { HOUR_MS, MINUTE_MS } from "../durations";
 import { AppError, found } from "../errors";
 import { newId } from "../ids";
 import {
@@ -16,18 +17,18 @@ import {
 import type { ArtJobRow } from "../repos/tables/art";
 import { updateUser } from "../repos/users";
 import { readUser } from "./accounts";
-import { takeRate, type RateRule } from "./limits";
+import { secondsUntil, takeRate, type RateRule } from "./limits";
 import { ownedProject } from "./projects";
 import { transact } from "./transactions";
 
 /** After this, a job is taken to have died with its server, and frees its place. */
-export const ART_HOLD_MS = 10 * 60_000;
+export const ART_HOLD_MS = 10 * MINUTE_MS;
 
 // Failed jobs are free, so they need a bound of their own.
 const ATTEMPTS: RateRule = {
   name: "art",
   max: ART_LIMITS.attemptsPerHour,
-  windowMs: 60 * 60_000,
+  windowMs: HOUR_MS,
   message: "Too many tries at cover art. Wait a while and try again.",
 };
 
@@ -62,7 +63,7 @@ export function holdPlace(
       throw new AppError(
         "rate_limited",
         `This month's ${limit} generations are used. They reset on ${resetsOn}.`,
-        { code: "allowance_spent" },
+        { code: "allowance_spent", retryAfterSec: secondsUntil(tx, resetsOn) },
       );
     }
     await takeRate(tx, ATTEMPTS, ownerId, ownerId);

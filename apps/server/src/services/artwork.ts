@@ -5,12 +5,14 @@ import { ARTWORK_LIMITS, type Project } from "@mixver/contract/projects";
 
 import { renderArtwork } from "../adapters/pictures";
 import type { Context } from "../context";
+import { HOUR_MS } from "../durations";
 import { found } from "../errors";
 import { newId } from "../ids";
 import { findProject, updateProject } from "../repos/projects";
 import type { ProjectRow } from "../repos/tables/projects";
-import { removeMediaLater } from "./jobs";
+import { assertDiskSpace } from "./diskSpace";
 import { takeRate, type RateRule } from "./limits";
+import { removeMediaLater } from "./mediaRemoval";
 import { mediaUrl, type Grant } from "./mediaUrls";
 import { ownedProject } from "./projects";
 import { projectPrefix } from "./storageKeys";
@@ -21,8 +23,8 @@ type ArtworkKind = "artwork" | "thumbnail";
 const UPLOADS: RateRule = {
   name: "artwork uploads",
   max: ARTWORK_LIMITS.uploadsPerHour,
-  windowMs: 60 * 60 * 1000,
-  message: "Too many pictures were uploaded in the last hour. Try again later.",
+  windowMs: HOUR_MS,
+  message: "Artwork was changed too often in the last hour. Try again later.",
 };
 
 function artworkPrefix(project: ProjectRow, artworkId: string): string {
@@ -83,6 +85,15 @@ export async function applyArtwork(
   }
 }
 
+/** Call it before the work of making a picture into artwork. */
+export async function admitPicture(
+  ctx: Context,
+  userId: string,
+): Promise<void> {
+  await assertDiskSpace(ctx, ARTWORK_LIMITS.fileBytes);
+  await takeRate(ctx, UPLOADS, userId, userId);
+}
+
 export async function uploadArtwork(
   ctx: Context,
   userId: string,
@@ -90,7 +101,7 @@ export async function uploadArtwork(
   body: AsyncIterable<Uint8Array>,
 ): Promise<void> {
   await ownedProject(ctx, userId, projectId);
-  await takeRate(ctx, UPLOADS, userId, userId);
+  await admitPicture(ctx, userId);
   await ctx.media.withScratch(async (folder) => {
     const path = join(folder, "picture");
     await writeFile(path, body);

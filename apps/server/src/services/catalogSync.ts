@@ -7,6 +7,7 @@ import {
 import type { FoundRelease } from "../adapters/profilePages";
 import { ProfileError } from "../adapters/profilePages/profileError";
 import type { Context } from "../context";
+import { HOUR_MS } from "../durations";
 import { AppError, found } from "../errors";
 import { newId } from "../ids";
 import { listSyncedItems } from "../repos/catalog";
@@ -20,7 +21,7 @@ import { transact } from "./transactions";
 const SYNC_RATE: RateRule = {
   name: "catalog sync",
   max: CATALOG_LIMITS.syncsPerHour,
-  windowMs: 3_600_000,
+  windowMs: HOUR_MS,
   message: `You can sync ${CATALOG_LIMITS.syncsPerHour} times an hour. Try again later.`,
 };
 const SHOWN_FIELDS = ["title", "releaseDate", "isrc", "upc"] as const;

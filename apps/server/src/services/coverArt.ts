@@ -13,8 +13,9 @@ import type { ArtJobRow } from "../repos/tables/art";
 import type { ProjectRow } from "../repos/tables/projects";
 import { readUser } from "./accounts";
 import { spendPlace } from "./artAllowance";
-import { applyArtwork } from "./artwork";
-import { removeMediaLater } from "./jobs";
+import { admitPicture, applyArtwork } from "./artwork";
+import { assertDiskSpace } from "./diskSpace";
+import { removeMediaLater } from "./mediaRemoval";
 import { mediaUrl, sessionGrant } from "./mediaUrls";
 import { ownedProject } from "./projects";
 import { projectPrefix } from "./storageKeys";
@@ -76,6 +77,7 @@ export async function listArtJobs(
 
 async function drawConcepts(ctx: Context, placed: Placed): Promise<void> {
   const { job, project } = placed;
+  await assertDiskSpace(ctx, 0);
   const masters = await ctx.coverArtist.draw({
     prompt: job.prompt,
     title: project.title,
@@ -120,6 +122,7 @@ export async function applyConcept(
   concept: number,
 ): Promise<string> {
   const placed = await ownedJob(ctx, { id, ownerId, status: "done" });
+  await admitPicture(ctx, ownerId);
   const master = await ctx.media.read(conceptKeys(placed, concept).master);
   const cover = await renderCover(await buffer(master), COVER_PIXELS.applied);
   await applyArtwork(ctx, ownerId, placed.project.id, cover);

@@ -5,11 +5,10 @@ import { REQUEST_LIMITS } from "@mixver/contract/common";
 import { SCRATCH_FOLDER } from "../adapters/diskStore";
 import { sweepScratch } from "../adapters/scratch";
 import type { Context } from "../context";
+import { DAY_MS } from "../durations";
 import { deleteIdempotencyKeysBefore } from "../repos/idempotencyKeys";
 import { deleteExpiredRateEvents } from "../repos/rateEvents";
 import { deleteExpiredCodes } from "../repos/signInCodes";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Drops what has outlived its use. */
 export async function tidyUp({ db, clock, settings }: Context): Promise<void> {

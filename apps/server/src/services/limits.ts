@@ -33,6 +33,12 @@ export async function assertRoom<Table extends keyof Tables>(
   }
 }
 
+/** For Retry-After. */
+export function secondsUntil({ clock }: Context, time: string): number {
+  const waitMs = Date.parse(time) - clock.now().getTime();
+  return Math.max(1, Math.ceil(waitMs / 1000));
+}
+
 // Hashed, since a subject can be an e-mail or network address.
 function bucketOf(rule: RateRule, subject: string): string {
   return hashText(`${rule.name}\n${subject}`);
@@ -52,9 +58,8 @@ export function takeRate(
   return transact(ctx, bucket, async ({ db, clock }) => {
     const until = await fullUntil(db, bucket, rule.max, clock.iso());
     if (until) {
-      const waitMs = Date.parse(until) - clock.now().getTime();
       throw new AppError("rate_limited", rule.message, {
-        retryAfterSec: Math.max(1, Math.ceil(waitMs / 1000)),
+        retryAfterSec: secondsUntil(ctx, until),
       });
     }
     await insertRateEvent(db, {

@@ -57,3 +57,10 @@ export async function saveMasterCheck(
   // It is nearly as large as the original, and quick to make again.
   if (originalKey) await ctx.media.remove(derivedKey(originalKey, "metering"));
 }
+
+/** What checks that were cancelled, and so never saved, have left behind. */
+export async function dropMeteringFiles(ctx: Context): Promise<void> {
+  for await (const key of ctx.media.list()) {
+    if (key === derivedKey(key, "metering")) await ctx.media.remove(key);
+  }
+}

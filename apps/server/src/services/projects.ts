@@ -17,8 +17,8 @@ import {
 } from "../repos/projects";
 import type { ProjectRow } from "../repos/tables/projects";
 import { chooseCurrentVersion } from "./currentVersion";
-import { removeMediaLater } from "./jobs";
 import { assertRoom } from "./limits";
+import { removeMediaLater } from "./mediaRemoval";
 import { projectPrefix } from "./storageKeys";
 import { transact } from "./transactions";
 

@@ -4,6 +4,7 @@ import ipaddr from "ipaddr.js";
 import { CODE_LIMITS, type CodeSent } from "@mixver/contract/account";
 
 import type { Context } from "../context";
+import { HOUR_MS, MINUTE_MS } from "../durations";
 import { AppError } from "../errors";
 import { hashText } from "../ids";
 import { deleteCode, replaceCode, spendTry } from "../repos/signInCodes";
@@ -16,18 +17,16 @@ export interface Client {
   isLocal: boolean;
 }
 
-const MINUTE_MS = 60 * 1000;
-
 const PER_EMAIL: RateRule = {
   name: "codes by e-mail",
   max: CODE_LIMITS.perEmailAnHour,
-  windowMs: 60 * MINUTE_MS,
+  windowMs: HOUR_MS,
   message: "Too many codes were asked for this address. Try again later.",
 };
 const PER_NETWORK: RateRule = {
   name: "codes by network",
   max: CODE_LIMITS.perAddressAnHour,
-  windowMs: 60 * MINUTE_MS,
+  windowMs: HOUR_MS,
   message: "Too many codes were asked for from this network. Try again later.",
 };
 

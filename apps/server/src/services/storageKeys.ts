@@ -10,3 +10,11 @@ export function projectPrefix({
 }: Pick<ProjectRow, "ownerId" | "storageId">): string {
   return `${ownerId}/${storageId}`;
 }
+
+export function readPrefix(prefix: string): {
+  ownerId: string;
+  storageId: string | undefined;
+} {
+  const [ownerId = "", storageId] = prefix.split("/");
+  return { ownerId, storageId };
+}

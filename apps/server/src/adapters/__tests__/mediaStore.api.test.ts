@@ -48,7 +48,6 @@ test("parts in any order become one file, unseen until it is whole", async () =>
 
   await media.completeUpload(upload, [first, second]);
   await media.completeUpload(upload, [first, second]);
-  await media.abortUpload(upload);
   await expect(write(upload, 2, Buffer.from("late"))).rejects.toThrow(
     MissingMediaError,
   );

@@ -5,18 +5,33 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDialectConfig,
 } from "kysely";
 import { LRUCache } from "lru-cache";
 
 const BUSY_TIMEOUT_MS = 20_000;
 const CACHED_STATEMENTS = 500;
 
-/** Takes the write lock up front, so that another process waits and never fails. */
-class ImmediateDriver extends SqliteDriver {
+class WriteLockingDriver extends SqliteDriver {
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly sqlite: Database.Database,
+  ) {
+    super(config);
+  }
+
+  /** Takes the write lock up front, so that another process waits and never fails. */
   override async beginTransaction(
     connection: DatabaseConnection,
   ): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+
+  /** On a full disk SQLite has rolled back already; a second try would hide why. */
+  override async rollbackTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -28,6 +43,8 @@ export function openSqlite(file: string): Dialect {
   // On macOS a plain fsync stops at the drive's cache.
   sqlite.pragma("fullfsync = ON");
   sqlite.pragma("foreign_keys = ON");
+  // Otherwise a deleted account's text stays readable in the file's free pages.
+  sqlite.pragma("secure_delete = ON");
 
   const statements = new LRUCache<string, Database.Statement>({
     max: CACHED_STATEMENTS,
@@ -40,6 +57,6 @@ export function openSqlite(file: string): Dialect {
     },
   };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
+    createDriver: () => new WriteLockingDriver(config, sqlite),
   });
 }

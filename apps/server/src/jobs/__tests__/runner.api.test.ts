@@ -3,7 +3,7 @@ import { afterEach, expect, test, vi } from "vitest";
 
 import { useTestServer } from "../../__tests__/harness";
 import { LEASE_MS, leaseNextJob } from "../../services/jobLeases";
-import { enqueueJob } from "../../services/jobs";
+import { enqueueJob } from "../../services/jobQueue";
 import { transact } from "../../services/transactions";
 import { MAX_ATTEMPTS } from "../attempt";
 import { startJobRunner } from "../runner";

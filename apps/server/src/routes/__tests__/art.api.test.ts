@@ -91,9 +91,11 @@ describe("with an image server", async () => {
       ...Array(20).fill(201),
       ...Array(5).fill(429),
     ]);
-    expect(
-      answers.find(({ status }) => status === 429).body.error,
-    ).toMatchObject({
+    const refusal = answers.find(({ status }) => status === 429);
+    expect(Number(refusal.headers.get("retry-after"))).toSatisfy(
+      (seconds) => seconds > 0 && seconds <= 1800,
+    );
+    expect(refusal.body.error).toMatchObject({
       code: "allowance_spent",
       message: expect.stringContaining("2032-01-01"),
     });

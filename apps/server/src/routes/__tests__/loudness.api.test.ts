@@ -4,6 +4,7 @@ import { LOUDNESS_LIMITS } from "@mixver/contract/loudness";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { useTestServer } from "../../__tests__/harness";
+import { DAY_MS } from "../../durations";
 import { measureOverHttp } from "./measureOverHttp";
 
 const server = useTestServer();
@@ -55,6 +56,15 @@ it("serves the audio in ranges, and keeps the result and its curve on the versio
 
   expect((await server.mediaKeys()).join()).not.toContain("metering");
   expect(await measureOverHttp(account, version.id)).toEqual(measurement);
+});
+
+it("clears what a cancelled check left, within a day", async () => {
+  await account.get(`/versions/${version.id}/metering`);
+  server.clock.advance(DAY_MS);
+  await server.jobsDone();
+  const keys = (await server.mediaKeys()).join();
+  expect(keys).not.toContain("metering");
+  expect(keys).toContain("original");
 });
 
 it("refuses a result that is not one, or whose curve is too long", async () => {

@@ -8,13 +8,13 @@ import {
   AppError,
   errorCode,
   errorMessage,
+  isDiskFull,
   type ErrorKind,
 } from "../../errors";
 
 const STATUS: Record<ErrorKind, number> = {
   invalid: 400,
   unauthorized: 401,
-  forbidden: 403,
   not_found: 404,
   conflict: 409,
   limit_reached: 409,
@@ -44,11 +44,6 @@ const KNOWN_FAILURES: [RegExp, ErrorKind, string][] = [
   ],
   [/^22\w{3}$/, "invalid", "A value is not of the kind that its field holds."],
   [
-    /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/,
-    "disk_full",
-    "The server's disk is full.",
-  ],
-  [
     /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|SQLITE_BUSY|08\w{3}|40\w{3}|57P0\d)$/,
     "unavailable",
     "The server's storage is not answering. Try again in a moment.",
@@ -61,6 +56,9 @@ function asAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
   if (error instanceof MissingMediaError) {
     return new AppError("not_found", "File not found.");
+  }
+  if (isDiskFull(error)) {
+    return new AppError("disk_full", "The server's disk is full.");
   }
   const code = errorCode(error) ?? "";
   const known = KNOWN_FAILURES.find(([pattern]) => pattern.test(code));

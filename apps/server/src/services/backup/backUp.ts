@@ -31,7 +31,7 @@ const MAX_SNAPSHOTS = 10;
 async function prepareFolder(ctx: Context, dir: string): Promise<string> {
   if (ctx.settings.databaseUrl || ctx.settings.s3) {
     throw new SetupError(
-      "backup copies an embedded DATA_DIR. With DATABASE_URL or S3_BUCKET, dump the database and copy the bucket: see docs/versions.md.",
+      "backup copies an embedded DATA_DIR. With DATABASE_URL or S3_BUCKET, dump the database and copy the bucket: see docs/self-hosting.md.",
     );
   }
   const source = await realpath(ctx.settings.dataDir);

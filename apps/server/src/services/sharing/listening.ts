@@ -7,6 +7,7 @@ import {
 } from "@mixver/contract/sharing";
 
 import type { Context } from "../../context";
+import { HOUR_MS } from "../../durations";
 import { AppError, found } from "../../errors";
 import { listLinkComments } from "../../repos/comments";
 import { findOpenLink, type OpenLink } from "../../repos/links";
@@ -16,8 +17,6 @@ import { readyVersion } from "../versions/access";
 import { audioUrls } from "../versions/mediaUrls";
 import { readWaveform } from "../versions/waveform";
 import { addComment } from "./comments";
-
-const HOUR_MS = 3_600_000;
 
 const SESSION_RATE: RateRule = {
   name: "listener comments",

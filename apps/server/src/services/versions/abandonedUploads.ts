@@ -1,8 +1,8 @@
 import { VERSION_LIMITS } from "@mixver/contract/versions";
 
 import type { Context } from "../../context";
+import { DAY_MS } from "../../durations";
 import { listOpenUploads } from "../../repos/uploads";
-import { daysAgo } from "./daysAgo";
 import { changeUpload, failUpload, findLiveUpload } from "./uploadRecords";
 
 /** Removes the parts of unfinished uploads. Their numbers stay, for Retry. */
@@ -25,7 +25,7 @@ export function dropAbandonedUploads(ctx: Context): Promise<void> {
   const days = VERSION_LIMITS.abandonedUploadDays;
   return dropOpenUploads(
     ctx,
-    daysAgo(ctx, days),
+    ctx.clock.iso(-days * DAY_MS),
     `The upload stood still for ${days} days. Upload the file again.`,
   );
 }

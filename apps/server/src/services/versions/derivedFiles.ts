@@ -6,8 +6,8 @@ import { AppError, found } from "../../errors";
 import { updateWhileOriginal } from "../../repos/originals";
 import type { VersionRow } from "../../repos/tables/versions";
 import { findVersion } from "../../repos/versions";
-import { removeMediaLater } from "../../services/jobs";
-import { assertDiskSpace } from "./diskSpace";
+import { assertDiskSpace } from "../diskSpace";
+import { removeMediaLater } from "../mediaRemoval";
 import { derivedKey, folderOf, type DerivedKind } from "./mediaKeys";
 import {
   CONTENT_TYPES,
@@ -46,14 +46,19 @@ export async function writeDerivedFile(
   });
 }
 
-/** Clears a folder that was written to after its version had let go of it. */
+/**
+ * Clears a folder that was written to after its version had let go of it.
+ * False while the version still has it.
+ */
 export async function removeUnlessOriginal(
   ctx: Context,
   versionId: string,
   key: string,
-): Promise<void> {
+): Promise<boolean> {
   const version = await findVersion(ctx.db, { id: versionId });
-  if (version?.originalKey !== key) await removeMediaLater(ctx, folderOf(key));
+  if (version?.originalKey === key) return false;
+  await removeMediaLater(ctx, folderOf(key));
+  return true;
 }
 
 async function make(
@@ -68,11 +73,12 @@ async function make(
       writeDerivedFile(ctx, { ...version, key, path }, kind),
     );
   } catch (error) {
+    // A file that was removed from under the decoder is no fault.
+    if (await removeUnlessOriginal(ctx, version.id, key)) return;
     if (!(error instanceof BadAudioError)) throw error;
     throw new AppError("unprocessable", error.message);
-  } finally {
-    await removeUnlessOriginal(ctx, version.id, key);
   }
+  await removeUnlessOriginal(ctx, version.id, key);
 }
 
 /** A file made from a ready version's original: made now if it is missing. */
@@ -101,7 +107,15 @@ export async function prepareDataSaver(
 ): Promise<void> {
   const version = await findVersion(ctx.db, { mediaId });
   if (!version?.originalKey || version.damagedAt) return;
-  await derivedFile(ctx, version, "dataSaver");
+  try {
+    await derivedFile(ctx, version, "dataSaver");
+  } catch (error) {
+    // Another try cannot help a file that is gone, damaged or not encodable.
+    const kind = error instanceof AppError && error.kind;
+    if (kind === "not_found") return;
+    if (kind !== "unprocessable") throw error;
+    return ctx.log.warn({ err: error }, "A version gets no Data saver copy");
+  }
   await updateWhileOriginal(
     ctx.db,
     { id: version.id, originalKey: version.originalKey },

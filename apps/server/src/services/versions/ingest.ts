@@ -6,8 +6,8 @@ import type { Context } from "../../context";
 import { AppError } from "../../errors";
 import { listParts } from "../../repos/uploads";
 import { insertPeaks, updateVersion } from "../../repos/versions";
-import { enqueueJob } from "../../services/jobs";
 import { offerAsCurrent } from "../currentVersion";
+import { enqueueJob } from "../jobQueue";
 import { hashWholeAndParts } from "./checksums";
 import { removeUnlessOriginal, writeDerivedFile } from "./derivedFiles";
 import { finishRepair } from "./repair";
@@ -125,8 +125,8 @@ export async function ingest(ctx: Context, uploadId: string): Promise<void> {
   try {
     await joinAndCheck(ctx, live);
   } catch (error) {
-    if (!(error instanceof MissingMediaError)) throw error;
-    await losePartsOf(ctx, live);
+    if (error instanceof MissingMediaError) await losePartsOf(ctx, live);
+    else if (await findLiveUpload(ctx, uploadId)) throw error;
   } finally {
     // If it was discarded meanwhile, what this job wrote has no owner.
     if (!(await findLiveUpload(ctx, uploadId))) {

@@ -12,9 +12,9 @@ import {
   savePart,
   updateUpload,
 } from "../../repos/uploads";
-import { enqueueJob } from "../../services/jobs";
+import { assertDiskSpace } from "../diskSpace";
+import { enqueueJob } from "../jobQueue";
 import { ownVersion } from "./access";
-import { assertDiskSpace } from "./diskSpace";
 import { withPartBytes, type PartBytes } from "./partBytes";
 import {
   changeUpload,

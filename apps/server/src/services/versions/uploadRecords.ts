@@ -11,11 +11,11 @@ import {
   insertUpload,
 } from "../../repos/uploads";
 import { findVersion, updateVersion } from "../../repos/versions";
-import { removeMediaLater } from "../../services/jobs";
+import { assertDiskSpace } from "../diskSpace";
+import { removeMediaLater } from "../mediaRemoval";
 import { ownedProject } from "../projects";
 import { projectPrefix } from "../storageKeys";
 import { transact } from "../transactions";
-import { assertDiskSpace } from "./diskSpace";
 import { folderOf, originalKey } from "./mediaKeys";
 
 /** Makes the new upload the version's own, inside a transaction. */
@@ -35,8 +35,8 @@ export async function withNewUpload<Result>(
   const id = newId();
   const folder = `${projectPrefix(project)}/${id}`;
   const mediaKey = originalKey(folder, file.fileName);
-  const storeUploadId = await ctx.media.beginUpload(mediaKey);
   try {
+    const storeUploadId = await ctx.media.beginUpload(mediaKey);
     return await use(async (tx, versionId) => {
       await assertRoomForUpload(tx, file.ownerId);
       await insertUpload(tx.db, {

@@ -1,6 +1,7 @@
 import { downloadName } from "@mixver/contract/fileNames";
 
 import type { Context } from "../../context";
+import { DAY_MS } from "../../durations";
 import { errorCode } from "../../errors";
 import {
   allOriginals,
@@ -10,7 +11,6 @@ import {
   type Original,
 } from "../../repos/originals";
 import { sha256Of } from "./checksums";
-import { daysAgo } from "./daysAgo";
 
 /** "unreadable" says nothing about the file: the store did not answer. */
 export type Condition = "intact" | "damaged" | "missing" | "unreadable";
@@ -77,8 +77,8 @@ export async function verifySome(
   signal: AbortSignal,
 ): Promise<void> {
   const due = await originalsDue(ctx.db, {
-    verifiedBefore: daysAgo(ctx, BACKGROUND.everyDays),
-    damagedBefore: daysAgo(ctx, BACKGROUND.damagedEveryDays),
+    verifiedBefore: ctx.clock.iso(-BACKGROUND.everyDays * DAY_MS),
+    damagedBefore: ctx.clock.iso(-BACKGROUND.damagedEveryDays * DAY_MS),
     limit: BACKGROUND.filesPerRun,
   });
   for (const original of due) {

@@ -5,13 +5,13 @@ import type { Account } from "@mixver/testkit/client";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { useTestServer } from "../../../__tests__/harness";
+import { DAY_MS } from "../../../durations";
 import { MAX_ATTEMPTS } from "../../../jobs/attempt";
 import { findUpload } from "../../../repos/uploads";
-import { RESERVED_BYTES } from "../diskSpace";
+import { RESERVED_BYTES } from "../../diskSpace";
 import { folderOf } from "../mediaKeys";
 import {
   currentNumber,
-  DAY_MS,
   downloadHash,
   freshProject,
   outcome,
@@ -132,6 +132,9 @@ it("refuses uploads on a nearly full disk, and harms nothing", async () => {
     /507.*disk is nearly full/,
   );
   await expect(me.sendPart(waiting.id, wav, 1, PART)).rejects.toThrow(/507/);
+  expect(await outcome(me, "PUT", `/projects/${projectId}/artwork`, wav)).toBe(
+    "507 disk_full",
+  );
   await me.patch(`/versions/${kept.id}`, { notes: "still saves" });
   expect(await downloadHash(me, kept)).toBe(sha256(wav));
 
@@ -200,11 +203,8 @@ it("never calls a file ready whose stored parts have changed", async () => {
 
 it("fails an upload whose parts have vanished, so that Retry starts afresh", async () => {
   const version = await me.startUpload(projectId, wav);
-  const { mediaKey, storeUploadId } = await uploadOf(version);
-  await server.ctx.media.abortUpload({
-    key: mediaKey,
-    uploadId: storeUploadId,
-  });
+  const { mediaKey } = await uploadOf(version);
+  await server.ctx.media.removePrefix(folderOf(mediaKey));
   await expect(me.sendPart(version.id, wav, 1, PART)).rejects.toThrow(
     /upload_closed/,
   );

@@ -6,9 +6,9 @@ import type { Account } from "@mixver/testkit/client";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { useTestServer } from "../../../__tests__/harness";
+import { DAY_MS } from "../../../durations";
 import { derivedKey } from "../mediaKeys";
 import {
-  DAY_MS,
   downloadHash,
   freshProject,
   originalKeyOf,

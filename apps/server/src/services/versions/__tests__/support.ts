@@ -13,7 +13,6 @@ import type { Context } from "../../../context";
 import { findVersion } from "../../../repos/versions";
 
 export const PART = VERSION_LIMITS.partBytes;
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function sha256(bytes: Uint8Array) {
   return createHash("sha256").update(bytes).digest("hex");

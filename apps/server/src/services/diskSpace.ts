@@ -1,5 +1,5 @@
-import type { Context } from "../../context";
-import { AppError } from "../../errors";
+import type { Context } from "../context";
+import { AppError } from "../errors";
 
 /** Left free for the database, so that notes and comments still save. */
 export const RESERVED_BYTES = 256 * 1024 * 1024;
