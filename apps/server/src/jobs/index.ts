@@ -1,6 +1,6 @@
 import { HOUR_MS } from "../durations";
 import { tidyUp } from "../services/housekeeping";
-import { REMOVE_MEDIA_JOB, removeMedia } from "../services/mediaRemoval";
+import { REMOVE_MEDIA_JOB, removeMedia } from "../services/media/removal";
 import type { JobHandlers } from "./handler";
 import { versionJobs } from "./versionJobs";
 

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../durations";
-import { dropMeteringFiles } from "../services/masterCheck";
-import { dropAbandonedUploads } from "../services/versions/abandonedUploads";
+import { dropAbandonedUploads } from "../services/uploads/abandonedUploads";
+import { giveUpIngest, ingest } from "../services/uploads/ingest";
 import { prepareDataSaver } from "../services/versions/derivedFiles";
-import { giveUpIngest, ingest } from "../services/versions/ingest";
+import { dropMeteringFiles } from "../services/versions/masterCheck";
 import { verifySome } from "../services/versions/verification";
 import type { JobHandlers } from "./handler";
 

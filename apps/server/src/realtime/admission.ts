@@ -2,8 +2,8 @@ import { SOCKET_LIMITS, SOCKET_REFUSED } from "@mixver/contract/events";
 
 import type { Context } from "../context";
 import { AppError } from "../errors";
-import { isLocalRequest } from "../services/localMode";
-import { authenticate } from "../services/sessions";
+import { isLocalRequest } from "../services/accounts/localMode";
+import { authenticate } from "../services/accounts/sessions";
 import { openLink } from "../services/sharing/listening";
 import {
   dependentsOf,

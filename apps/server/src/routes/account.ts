@@ -12,10 +12,10 @@ import {
   editProfile,
   readUser,
   signIn,
-} from "../services/accounts";
-import { isLocalRequest } from "../services/localMode";
-import { endSession } from "../services/sessions";
-import { sendCode } from "../services/signInCodes";
+} from "../services/accounts/accounts";
+import { isLocalRequest } from "../services/accounts/localMode";
+import { endSession } from "../services/accounts/sessions";
+import { sendCode } from "../services/accounts/signInCodes";
 import { parse } from "./support/input";
 import { PUBLIC } from "./support/requireSignIn";
 

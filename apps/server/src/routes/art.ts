@@ -4,14 +4,14 @@ import { artChoiceSchema, artRequestSchema } from "@mixver/contract/art";
 import { pageQuerySchema } from "@mixver/contract/common";
 
 import type { Context } from "../context";
-import { holdPlace, readAllowance } from "../services/artAllowance";
+import { holdPlace, readAllowance } from "../services/art/allowance";
 import {
   applyConcept,
   listArtJobs,
   readArtJob,
   runArtJob,
-} from "../services/coverArt";
-import { readProject } from "../services/projectCards";
+} from "../services/art/coverArt";
+import { readProject } from "../services/projects/cards";
 import { createOnce } from "./support/createOnce";
 import { param, parse } from "./support/input";
 

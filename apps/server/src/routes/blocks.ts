@@ -7,7 +7,7 @@ import {
   blockUser,
   listBlockedUsers,
   unblockUser,
-} from "../services/blockedUsers";
+} from "../services/feed/blockedUsers";
 import { param, parse } from "./support/input";
 
 export function blockRoutes(app: FastifyInstance, ctx: Context): void {

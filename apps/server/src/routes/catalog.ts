@@ -12,8 +12,8 @@ import {
   editCatalogItem,
   getCatalogItem,
   listCatalog,
-} from "../services/catalog";
-import { syncCatalog } from "../services/catalogSync";
+} from "../services/releases/catalog";
+import { syncCatalog } from "../services/releases/catalogSync";
 import { addResourceRoutes } from "./support/resource";
 
 export function catalogRoutes(app: FastifyInstance, ctx: Context): void {

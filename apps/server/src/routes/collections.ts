@@ -12,7 +12,7 @@ import {
   editCollection,
   getCollection,
   listCollections,
-} from "../services/collections";
+} from "../services/releases/collections";
 import { addResourceRoutes } from "./support/resource";
 
 export function collectionRoutes(app: FastifyInstance, ctx: Context): void {

@@ -7,7 +7,7 @@ import {
   meteringFile,
   readMasterCheck,
   saveMasterCheck,
-} from "../services/masterCheck";
+} from "../services/versions/masterCheck";
 import { param, parse } from "./support/input";
 import { sendFile } from "./support/sendFile";
 

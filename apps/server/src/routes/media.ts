@@ -2,9 +2,9 @@ import type { FastifyInstance, FastifyReply } from "fastify";
 
 import type { Context } from "../context";
 import { AppError, found } from "../errors";
-import { isLocalRequest } from "../services/localMode";
-import { grantStands, resolveMediaFile } from "../services/mediaAccess";
-import { readMediaUrl } from "../services/mediaUrls";
+import { isLocalRequest } from "../services/accounts/localMode";
+import { grantStands, resolveMediaFile } from "../services/media/access";
+import { readMediaUrl } from "../services/media/signedUrls";
 import { param } from "./support/input";
 import { PUBLIC } from "./support/requireSignIn";
 import { sendFile } from "./support/sendFile";

@@ -8,13 +8,13 @@ import {
 } from "@mixver/contract/projects";
 
 import type { Context } from "../context";
-import { removeArtwork, uploadArtwork } from "../services/artwork";
-import { listProjects, readProject } from "../services/projectCards";
+import { removeArtwork, uploadArtwork } from "../services/projects/artwork";
+import { listProjects, readProject } from "../services/projects/cards";
 import {
   createProject,
   destroyProject,
   editProject,
-} from "../services/projects";
+} from "../services/projects/projects";
 import { createOnce } from "./support/createOnce";
 import { limitedBody, param, parse } from "./support/input";
 

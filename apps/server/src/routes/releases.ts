@@ -12,7 +12,7 @@ import {
   editRelease,
   getRelease,
   listReleases,
-} from "../services/releases";
+} from "../services/releases/releases";
 import { addResourceRoutes } from "./support/resource";
 
 export function releaseRoutes(app: FastifyInstance, ctx: Context): void {

@@ -9,11 +9,11 @@ import {
 
 import type { Context } from "../context";
 import { AppError } from "../errors";
+import { describeParts, receivePart } from "../services/uploads/parts";
+import { startRepair } from "../services/uploads/repair";
+import { createVersion, retryUpload } from "../services/uploads/uploads";
 import { discardVersion } from "../services/versions/deletion";
-import { describeParts, receivePart } from "../services/versions/parts";
 import { getVersion } from "../services/versions/reading";
-import { startRepair } from "../services/versions/repair";
-import { createVersion, retryUpload } from "../services/versions/uploads";
 import { createOnce } from "./support/createOnce";
 import { param, parse } from "./support/input";
 

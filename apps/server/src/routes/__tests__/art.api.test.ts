@@ -5,7 +5,7 @@ import { ART_LIMITS } from "@mixver/contract/art";
 
 import { useTestServer } from "../../__tests__/harness";
 import { useImageServer } from "../../adapters/coverArt/__tests__/imageServerStandIn";
-import { ART_HOLD_MS, holdPlace } from "../../services/artAllowance";
+import { ART_HOLD_MS, holdPlace } from "../../services/art/allowance";
 
 async function artist(server) {
   const account = await server.signUp();

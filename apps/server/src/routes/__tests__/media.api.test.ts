@@ -6,8 +6,8 @@ import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { useTestServer } from "../../__tests__/harness";
 import { rawRequest } from "../../__tests__/rawHttp";
-import { mediaUrl, sessionGrant } from "../../services/mediaUrls";
-import { authenticate } from "../../services/sessions";
+import { authenticate } from "../../services/accounts/sessions";
+import { mediaUrl, sessionGrant } from "../../services/media/signedUrls";
 
 const server = useTestServer();
 const wav = synthesizeWav({ seconds: 8, frequency: 441.3 });

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from "fastify";
 
 import type { Caller, Context } from "../../context";
-import { isLocalRequest } from "../../services/localMode";
-import { authenticate } from "../../services/sessions";
+import { isLocalRequest } from "../../services/accounts/localMode";
+import { authenticate } from "../../services/accounts/sessions";
 
 declare module "fastify" {
   interface FastifyContextConfig {

@@ -7,7 +7,7 @@ import type { ByteRange } from "../../adapters/mediaStore";
 import type { Context } from "../../context";
 import { AppError } from "../../errors";
 import { hashText } from "../../ids";
-import type { ServedFile } from "../../services/mediaUrls";
+import type { ServedFile } from "../../services/media/signedUrls";
 
 export function hasCurrentCopy(request: FastifyRequest, etag: string): boolean {
   return request.headers["if-none-match"]?.includes(etag) ?? false;

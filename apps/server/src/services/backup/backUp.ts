@@ -14,7 +14,7 @@ import {
 } from "../../repos/originals";
 import type { Tables } from "../../repos/schema";
 import { writeSnapshot } from "../../repos/snapshot";
-import { dropOpenUploads } from "../versions/abandonedUploads";
+import { dropOpenUploads } from "../uploads/abandonedUploads";
 import { verifyOriginal, type Finding } from "../versions/verification";
 import { copyOriginal, copyOtherFiles } from "./copyFiles";
 

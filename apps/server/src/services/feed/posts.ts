@@ -17,12 +17,12 @@ import {
   type ShownPostRow,
 } from "../../repos/feedPosts";
 import { mapPage, type PageRequest } from "../../repos/paging";
-import { artworkUrls } from "../artwork";
 import { assertRoom } from "../limits";
-import type { Grant } from "../mediaUrls";
-import { ownedProject } from "../projects";
+import type { Grant } from "../media/signedUrls";
+import { artworkUrls } from "../projects/artwork";
+import { ownedProject } from "../projects/projects";
 import { readyVersion } from "../versions/access";
-import { audioUrls } from "../versions/mediaUrls";
+import { audioUrls } from "../versions/audioUrls";
 import { takeFeedWrite } from "./writeRate";
 
 function toPost(ctx: Context, row: ShownPostRow): FeedPost {

@@ -11,10 +11,10 @@ import { HOUR_MS } from "../../durations";
 import { AppError, found } from "../../errors";
 import { listLinkComments } from "../../repos/comments";
 import { findOpenLink, type OpenLink } from "../../repos/links";
-import { artworkUrls } from "../artwork";
 import { assertRoom, takeRate, type RateRule } from "../limits";
+import { artworkUrls } from "../projects/artwork";
 import { readyVersion } from "../versions/access";
-import { audioUrls } from "../versions/mediaUrls";
+import { audioUrls } from "../versions/audioUrls";
 import { readWaveform } from "../versions/waveform";
 import { addComment } from "./comments";
 

@@ -4,11 +4,11 @@ import { deletePost } from "../../repos/feedPosts";
 import { revokeVersionLinks } from "../../repos/links";
 import type { VersionRow } from "../../repos/tables/versions";
 import { retireVersion, updateVersion } from "../../repos/versions";
-import { fillCurrentVacancy } from "../currentVersion";
-import { removeMediaLater } from "../mediaRemoval";
+import { removeMediaLater } from "../media/removal";
+import { dropUpload } from "../uploads/uploadRecords";
 import { changeVersion } from "./access";
+import { fillCurrentVacancy } from "./currentVersion";
 import { folderOf } from "./mediaKeys";
-import { dropUpload } from "./uploadRecords";
 
 declare module "../../events" {
   interface ServerEvents {

@@ -6,8 +6,8 @@ import { AppError, found } from "../../errors";
 import { updateWhileOriginal } from "../../repos/originals";
 import type { VersionRow } from "../../repos/tables/versions";
 import { findVersion } from "../../repos/versions";
-import { assertDiskSpace } from "../diskSpace";
-import { removeMediaLater } from "../mediaRemoval";
+import { assertDiskSpace } from "../media/diskSpace";
+import { removeMediaLater } from "../media/removal";
 import { derivedKey, folderOf, type DerivedKind } from "./mediaKeys";
 import {
   CONTENT_TYPES,

@@ -10,8 +10,8 @@ import { findProject } from "../../repos/projects";
 import type { ProjectRow } from "../../repos/tables/projects";
 import type { VersionRow } from "../../repos/tables/versions";
 import { listAllVersions } from "../../repos/versions";
-import { mediaUrl, sessionGrant, type ServedFile } from "../mediaUrls";
-import { ownedProject } from "../projects";
+import { mediaUrl, sessionGrant, type ServedFile } from "../media/signedUrls";
+import { ownedProject } from "../projects/projects";
 import { exportNotes, type ExportedVersion } from "./exportNotes";
 
 function zipName(project: ProjectRow): string {

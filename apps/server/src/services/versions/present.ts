@@ -3,9 +3,9 @@ import type { Version } from "@mixver/contract/versions";
 import type { Caller, Context } from "../../context";
 import { countComments } from "../../repos/comments";
 import type { VersionView } from "../../repos/versionViews";
-import { artworkUrls } from "../artwork";
-import { mediaUrl, sessionGrant, type Grant } from "../mediaUrls";
-import { audioUrls } from "./mediaUrls";
+import { mediaUrl, sessionGrant, type Grant } from "../media/signedUrls";
+import { artworkUrls } from "../projects/artwork";
+import { audioUrls } from "./audioUrls";
 import { unpackPeaks } from "./waveform";
 
 function loudnessOf(view: VersionView): Version["loudness"] {

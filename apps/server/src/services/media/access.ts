@@ -1,0 +1,44 @@
+import type { Context } from "../../context";
+import { found } from "../../errors";
+import { findPost } from "../../repos/feedPosts";
+import { findOpenLink } from "../../repos/links";
+import { standingSession } from "../accounts/sessions";
+import { artworkKey } from "../projects/artwork";
+import { resolveVersionFile } from "../versions/servedFiles";
+import type { Grant, MediaFile, ServedFile } from "./signedUrls";
+
+export async function grantStands(
+  ctx: Context,
+  { kind, id }: Grant,
+  isLocal: boolean,
+): Promise<boolean> {
+  switch (kind) {
+    case "session":
+      return (await standingSession(ctx, { id }, isLocal)) !== undefined;
+    case "link":
+      return (await findOpenLink(ctx.db, id)) !== undefined;
+    case "post":
+      return (await findPost(ctx.db, { grantId: id }))?.hiddenAt === null;
+  }
+}
+
+async function storedPicture(ctx: Context, key: string): Promise<ServedFile> {
+  const size = found(await ctx.media.size(key), "Picture");
+  return { key, size, contentType: "image/jpeg" };
+}
+
+export async function resolveMediaFile(
+  ctx: Context,
+  file: MediaFile,
+  grant: Grant,
+): Promise<ServedFile> {
+  switch (file.kind) {
+    case "stored":
+      return storedPicture(ctx, file.ref);
+    case "artwork":
+    case "thumbnail":
+      return storedPicture(ctx, await artworkKey(ctx, file.ref, file.kind));
+    default:
+      return resolveVersionFile(ctx, file, grant);
+  }
+}

@@ -1,0 +1,25 @@
+import type { Context } from "../../context";
+import { findProject } from "../../repos/projects";
+import { findUser } from "../../repos/users";
+import { enqueueJob } from "../jobQueue";
+import { projectPrefix, readPrefix } from "./storageKeys";
+
+export const REMOVE_MEDIA_JOB = "removeMedia";
+
+/** Call it in the transaction that deletes the rows, so that no file outlives them. */
+export function removeMediaLater(ctx: Context, prefix: string): Promise<void> {
+  return enqueueJob(ctx, REMOVE_MEDIA_JOB, prefix);
+}
+
+/** A late write makes the folders of a deleted project or account again. */
+async function widestUnowned({ db }: Context, prefix: string): Promise<string> {
+  const { ownerId, storageId } = readPrefix(prefix);
+  if (!(await findUser(db, { id: ownerId }))) return ownerId;
+  return storageId && !(await findProject(db, { storageId }))
+    ? projectPrefix({ ownerId, storageId })
+    : prefix;
+}
+
+export async function removeMedia(ctx: Context, prefix: string): Promise<void> {
+  await ctx.media.removePrefix(await widestUnowned(ctx, prefix));
+}

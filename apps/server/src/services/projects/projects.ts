@@ -1,0 +1,102 @@
+import { keySpellings } from "@mixver/contract/musicalKey";
+import {
+  PROJECT_LIMITS,
+  type NewProject,
+  type ProjectPatch,
+} from "@mixver/contract/projects";
+import { foldForSearch } from "@mixver/contract/search";
+
+import type { Context } from "../../context";
+import { found } from "../../errors";
+import { newId } from "../../ids";
+import {
+  deleteProject,
+  findProject,
+  insertProject,
+  updateProject,
+} from "../../repos/projects";
+import type { ProjectRow } from "../../repos/tables/projects";
+import { assertRoom } from "../limits";
+import { removeMediaLater } from "../media/removal";
+import { projectPrefix } from "../media/storageKeys";
+import { transact } from "../transactions";
+import { chooseCurrentVersion } from "../versions/currentVersion";
+
+/** Another account's project is as absent as one that never was. */
+export async function ownedProject(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+): Promise<ProjectRow> {
+  return found(await findProject(ctx.db, { ownerId, id }), "Project");
+}
+
+function searchTextOf({
+  title,
+  genre,
+  key,
+}: Pick<ProjectRow, "title" | "genre" | "key">): string {
+  const keys = key === null ? [] : [key, ...keySpellings(key)];
+  return ` ${foldForSearch([title, genre, ...keys].join(" "))}`;
+}
+
+export function createProject(
+  ctx: Context,
+  ownerId: string,
+  { id = newId(), title, genre = null, bpm = null, key = null }: NewProject,
+): Promise<string> {
+  return transact(ctx, ownerId, async (tx) => {
+    const max = PROJECT_LIMITS.perAccount;
+    await assertRoom(tx, "projects", { ownerId }, max, "projects");
+    const now = tx.clock.iso();
+    await insertProject(tx.db, {
+      id,
+      ownerId,
+      storageId: newId(),
+      title,
+      genre,
+      bpm,
+      key,
+      artworkId: null,
+      currentVersionId: null,
+      nextVersionNumber: 1,
+      searchText: searchTextOf({ title, genre, key }),
+      createdAt: now,
+      updatedAt: now,
+    });
+    return id;
+  });
+}
+
+export function editProject(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  { currentVersionId, ...fields }: ProjectPatch,
+): Promise<void> {
+  return transact(ctx, ownerId, async (tx) => {
+    const project = await ownedProject(tx, ownerId, id);
+    if (currentVersionId) {
+      await chooseCurrentVersion(tx, project, currentVersionId);
+    }
+    await updateProject(tx.db, id, {
+      ...fields,
+      searchText: searchTextOf({ ...project, ...fields }),
+      updatedAt: tx.clock.iso(),
+    });
+  });
+}
+
+/** Its versions, links and comments go with it, by their foreign keys. */
+export function destroyProject(
+  ctx: Context,
+  ownerId: string,
+  projectId: string,
+): Promise<void> {
+  return transact(ctx, ownerId, async (tx) => {
+    const project = await ownedProject(tx, ownerId, projectId);
+    await deleteProject(tx.db, projectId);
+    await removeMediaLater(tx, projectPrefix(project));
+    tx.events.emit("project:deleted", { ownerId, projectId });
+  });
+}

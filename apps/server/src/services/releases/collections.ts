@@ -1,0 +1,87 @@
+import {
+  COLLECTION_LIMITS,
+  type Collection,
+  type CollectionPatch,
+  type NewCollection,
+} from "@mixver/contract/collections";
+import type { Page } from "@mixver/contract/common";
+
+import type { Context } from "../../context";
+import { found } from "../../errors";
+import { newId } from "../../ids";
+import {
+  deleteOwned,
+  findOwned,
+  insertOwned,
+  pageOfNewest,
+  updateOwned,
+} from "../../repos/ownedRecords";
+import type { PageRequest } from "../../repos/paging";
+import { withProjectIds } from "../../repos/projectLists";
+import { assertRoom } from "../limits";
+import { transact } from "../transactions";
+import { editProjectList } from "./projectLists";
+
+export async function listCollections(
+  { db }: Context,
+  ownerId: string,
+  request: PageRequest,
+): Promise<Page<Collection>> {
+  const page = await pageOfNewest(db, "collections", ownerId, request);
+  const items = await withProjectIds(db, "collectionProjects", page.items);
+  return { ...page, items };
+}
+
+export async function getCollection(
+  { db }: Context,
+  ownerId: string,
+  id: string,
+): Promise<Collection> {
+  const row = found(
+    await findOwned(db, "collections", ownerId, id),
+    "Collection",
+  );
+  return (await withProjectIds(db, "collectionProjects", [row]))[0]!;
+}
+
+export async function createCollection(
+  tx: Context,
+  ownerId: string,
+  { id = newId(), title, type, projectIds }: NewCollection,
+): Promise<string> {
+  const { perAccount } = COLLECTION_LIMITS;
+  await assertRoom(tx, "collections", { ownerId }, perAccount, "collections");
+  const createdAt = tx.clock.iso();
+  await insertOwned(tx.db, "collections", {
+    id,
+    ownerId,
+    title,
+    type,
+    createdAt,
+  });
+  await editCollection(tx, ownerId, id, { projectIds });
+  return id;
+}
+
+export function editCollection(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  { title, type, ...listEdit }: CollectionPatch,
+): Promise<void> {
+  return transact(ctx, ownerId, async (tx) => {
+    const collection = await getCollection(tx, ownerId, id);
+    await updateOwned(tx.db, "collections", id, { title, type });
+    await editProjectList(tx, "collectionProjects", collection, listEdit);
+  });
+}
+
+export function deleteCollection(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+): Promise<void> {
+  return transact(ctx, ownerId, async ({ db }) => {
+    found(await deleteOwned(db, "collections", ownerId, id), "Collection");
+  });
+}

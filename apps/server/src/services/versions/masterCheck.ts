@@ -1,0 +1,66 @@
+import type {
+  MasterCheck,
+  NewMasterCheck,
+  SavedMasterCheck,
+} from "@mixver/contract/loudness";
+
+import type { Context } from "../../context";
+import { findLoudness, upsertLoudness } from "../../repos/loudness";
+import type { ServedFile } from "../media/signedUrls";
+import { transact } from "../transactions";
+import { ownVersion, readyVersion } from "./access";
+import { derivedFile } from "./derivedFiles";
+import { derivedKey } from "./mediaKeys";
+
+export async function meteringFile(
+  ctx: Context,
+  ownerId: string,
+  versionId: string,
+): Promise<ServedFile> {
+  const version = await readyVersion(ctx.db, ownerId, versionId);
+  return derivedFile(ctx, version, "metering");
+}
+
+export async function readMasterCheck(
+  ctx: Context,
+  ownerId: string,
+  versionId: string,
+): Promise<SavedMasterCheck> {
+  await ownVersion(ctx.db, ownerId, versionId);
+  const row = await findLoudness(ctx.db, versionId);
+  if (!row) return { check: null };
+  const { versionId: _, shortTerm, ...figures } = row;
+  return {
+    check: {
+      ...figures,
+      shortTerm: JSON.parse(shortTerm) as MasterCheck["shortTerm"],
+    },
+  };
+}
+
+export async function saveMasterCheck(
+  ctx: Context,
+  ownerId: string,
+  versionId: string,
+  { shortTerm, ...figures }: NewMasterCheck,
+): Promise<void> {
+  const { originalKey } = await transact(ctx, ownerId, async (tx) => {
+    const version = await readyVersion(tx.db, ownerId, versionId);
+    await upsertLoudness(tx.db, {
+      ...figures,
+      versionId,
+      shortTerm: JSON.stringify(shortTerm),
+      measuredAt: tx.clock.iso(),
+    });
+    return version;
+  });
+  // It is nearly as large as the original, and quick to make again.
+  if (originalKey) await ctx.media.remove(derivedKey(originalKey, "metering"));
+}
+
+/** What checks that were cancelled, and so never saved, have left behind. */
+export async function dropMeteringFiles(ctx: Context): Promise<void> {
+  for await (const key of ctx.media.list()) {
+    if (key === derivedKey(key, "metering")) await ctx.media.remove(key);
+  }
+}
