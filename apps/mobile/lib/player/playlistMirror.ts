@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 
+import { paceArtwork } from "@/lib/device/paceArtwork";
 import { readPlaylist } from "@/lib/device/readPlaylist";
 import {
   closePlaylist,
@@ -166,12 +167,14 @@ export class PlaylistMirror {
   show(metadata: AudioMetadata): void {
     const text = JSON.stringify(metadata);
     if (!this.native || text === this.shown) return;
-    if (this.shown === null) {
-      this.native.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
-    } else {
-      this.native.updateLockScreenMetadata(metadata);
-    }
-    this.shown = text;
+    paceArtwork(metadata, (paced) => {
+      if (this.shown === null) {
+        this.native?.setActiveForLockScreen(true, paced, LOCK_SCREEN_OPTIONS);
+      } else {
+        this.native?.updateLockScreenMetadata(paced);
+      }
+      this.shown = text;
+    });
   }
 
   /** Empties the playlist but keeps the lock screen. */
