@@ -51,6 +51,8 @@ module.exports = {
     // One bundle, so that every screen opens once the web app is offline.
     ["expo-router", { asyncRoutes: false, sitemap: false }],
     "expo-dev-client",
+    // A server on the studio's own network has no certificate.
+    ["expo-build-properties", { android: { usesCleartextTraffic: true } }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-splash-screen",

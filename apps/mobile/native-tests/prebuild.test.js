@@ -128,6 +128,17 @@ test("Android has the widget", () => {
   );
 });
 
+test("both phones reach a plain HTTP server nearby, in a release build too", () => {
+  assert.match(
+    read(`ios/${iosApp}/Info.plist`),
+    /<key>NSAllowsLocalNetworking<\/key>\s*<true/,
+  );
+  assert.equal(
+    manifest.application[0].$["android:usesCleartextTraffic"],
+    "true",
+  );
+});
+
 test("both phones open the widget's link", () => {
   assert.match(
     read(`ios/${iosApp}/Info.plist`),
