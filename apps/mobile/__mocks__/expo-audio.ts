@@ -11,8 +11,8 @@ export function createAudioPlaylist({ sources }) {
     : new AndroidPlaylist(sources);
 }
 
-export function createAudioPlayer(source) {
-  return new SinglePlayer(source);
+export function createAudioPlayer(source, options) {
+  return new SinglePlayer(source, options);
 }
 
 export async function setAudioModeAsync(mode) {

@@ -34,7 +34,16 @@ export function closePlaylist(playlist: AudioPlaylist): void {
 }
 
 export function openPlayer(uri: string): AudioPlayer {
-  return createAudioPlayer({ uri }, { updateInterval: PLAYER_TICK_MS });
+  return createAudioPlayer(
+    { uri },
+    {
+      updateInterval: PLAYER_TICK_MS,
+      // Else iOS ends the audio session on a pause, which stops a loading queue.
+      keepAudioSessionActive: true,
+      // An AirPlay receiver would take over one file, and ignore its level.
+      allowsExternalPlayback: false,
+    },
+  );
 }
 
 export function closePlayer(player: AudioPlayer): void {

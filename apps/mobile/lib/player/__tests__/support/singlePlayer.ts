@@ -1,6 +1,8 @@
+import { Platform } from "react-native";
+
 import { phone, SharedObject } from "./phone";
 
-/** expo-audio's AudioPlayer, which acts alike on both phones as Compare uses it. */
+/** expo-audio's AudioPlayer, as far as Compare uses it. */
 export class SinglePlayer extends SharedObject {
   currentTime = 0;
   isLoaded = false;
@@ -8,8 +10,9 @@ export class SinglePlayer extends SharedObject {
   muted = false;
   rate = 0;
 
-  constructor({ uri }) {
+  constructor({ uri }, { keepAudioSessionActive }) {
     super();
+    this.endsSession = Platform.OS === "ios" && !keepAudioSessionActive;
     this.uri = uri;
     phone.players.push(this);
   }
@@ -30,6 +33,11 @@ export class SinglePlayer extends SharedObject {
   pause() {
     this.rate = 0;
     this.report();
+    if (!this.endsSession) return;
+    phone.events.push(() => {
+      const playables = [...phone.playlists, ...phone.players];
+      if (!playables.some(({ playing }) => playing)) phone.playlist.pause();
+    });
   }
 
   async seekTo(seconds) {
