@@ -1,12 +1,46 @@
+import { Platform } from "react-native";
 import type { WidgetTaskHandlerProps } from "react-native-android-widget";
 
 import { startPlayer } from "@/lib/player/lifecycle";
-import { pause, play, skipForward } from "@/lib/player/transport";
+import {
+  nativePlaylist,
+  pause,
+  play,
+  skipForward,
+} from "@/lib/player/transport";
+import { usePlayerStore } from "@/stores/playerStore";
 import { androidWidget, type WidgetCommand } from "./androidWidget";
 import { widgetContent } from "./widgetContent";
 
-const COMMANDS: Record<WidgetCommand, () => void> = {
-  PLAY: play,
+const ANDROID_15 = 35;
+
+let taps = 0;
+
+function bufferingEnded(): Promise<void> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (usePlayerStore.getState().phase === "buffering") return;
+      stop();
+      resolve();
+    };
+    const stop = usePlayerStore.subscribe(check);
+    check();
+  });
+}
+
+/** Lasts until the track sounds, since Android may freeze the app after the task. */
+async function playUntilHeard(): Promise<void> {
+  const tap = taps;
+  // With no screen open, audio focus is refused until the playback service
+  // runs, and a new playlist starts that only a moment after it is told to play.
+  const isRefused = !nativePlaylist() && Number(Platform.Version) >= ANDROID_15;
+  play();
+  await bufferingEnded();
+  if (isRefused && tap === taps && nativePlaylist()?.isLoaded) play();
+}
+
+const COMMANDS: Record<WidgetCommand, () => unknown> = {
+  PLAY: playUntilHeard,
   PAUSE: pause,
   NEXT: skipForward,
 };
@@ -17,6 +51,9 @@ export async function widgetTask({
   renderWidget,
 }: WidgetTaskHandlerProps): Promise<void> {
   await startPlayer();
-  COMMANDS[clickAction as WidgetCommand]?.();
+  if (clickAction) {
+    taps++;
+    await COMMANDS[clickAction as WidgetCommand]();
+  }
   renderWidget(androidWidget(widgetContent()));
 }

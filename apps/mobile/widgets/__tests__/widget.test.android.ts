@@ -1,4 +1,4 @@
-import { NativeModules } from "react-native";
+import { NativeModules, Platform } from "react-native";
 import { buildWidgetTree } from "react-native-android-widget/lib/commonjs/api/build-widget-tree";
 
 import {
@@ -10,6 +10,7 @@ import {
   restart,
   signOut,
 } from "@/lib/player/__tests__/support/listener";
+import { phone } from "@/lib/player/__tests__/support/phone";
 import { widgetTask } from "../widgetTask";
 
 const flatten = (node) => [
@@ -29,8 +30,8 @@ function onHomeScreen(tree = NativeModules.AndroidWidget.drawn) {
 
 async function tap(clickAction) {
   let drawn;
-  await widgetTask({ clickAction, renderWidget: (widget) => (drawn = widget) });
-  await pass(1);
+  const renderWidget = (widget) => (drawn = widget);
+  await Promise.all([widgetTask({ clickAction, renderWidget }), pass(1)]);
   return onHomeScreen(buildWidgetTree(drawn));
 }
 
@@ -71,4 +72,23 @@ test("says paused after the app was ended, and Play brings the queue back", asyn
   ]);
   await tap("PLAY");
   expectPlaying("amber");
+});
+
+describe("on Android 15, with no screen open", () => {
+  beforeEach(async () => {
+    await playAlbum(["amber"]);
+    await restart();
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(35);
+    phone.focusNeedsService = true;
+  });
+
+  test("Play needs one tap", async () => {
+    await tap("PLAY");
+    expectPlaying("amber");
+  });
+
+  test("Pause while the track loads is not undone", async () => {
+    await Promise.all([tap("PLAY"), tap("PAUSE")]);
+    expectPaused();
+  });
 });

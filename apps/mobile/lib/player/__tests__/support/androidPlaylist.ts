@@ -7,6 +7,7 @@ export class AndroidPlaylist extends Playlist {
   playWhenReady = false;
   intendedPlayingState = false;
   wasInterrupted = false;
+  hasService = false;
 
   get playing() {
     return this.state === "ready" && this.playWhenReady;
@@ -47,6 +48,7 @@ export class AndroidPlaylist extends Playlist {
   }
 
   play() {
+    if (phone.focusNeedsService && !this.hasService) return;
     this.setPlayWhenReady(true);
   }
 
@@ -120,6 +122,7 @@ export class AndroidPlaylist extends Playlist {
   }
 
   run(seconds) {
+    this.hasService = phone.lockScreen?.owner === this;
     if (this.state === "buffering") {
       return phone.canLoad(this.uri) ? this.enter("ready") : this.fail();
     }

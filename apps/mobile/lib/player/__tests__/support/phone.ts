@@ -9,6 +9,8 @@ function initialState() {
     undecodable: [],
     /** AVQueuePlayer mostly drops an item that fails, but may also sit on it. */
     passesOverFailures: true,
+    /** As on Android 15 and later, while the app has no screen open. */
+    focusNeedsService: false,
     durations: {},
     audioMode: null,
     lockScreen: null,
