@@ -41,6 +41,8 @@ function Workspace(): ReactElement {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
+          // From iOS 26 on, a drag along a waveform would else go back.
+          fullScreenGestureEnabled: false,
           animation: route.name === "player" ? "slide_from_bottom" : "default",
         })}
       />

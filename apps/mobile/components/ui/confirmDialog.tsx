@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { Modal, Platform, View } from "react-native";
+import { useEffect, type ReactElement } from "react";
+import { Keyboard, Modal, Platform, View } from "react-native";
 
 import { usePrompts } from "@/stores/prompts";
 import { Button } from "./button";
@@ -9,6 +9,10 @@ import { Text } from "./text";
 /** Draws the question that `confirm` asked. */
 export function ConfirmDialog(): ReactElement | null {
   const question = usePrompts((prompts) => prompts.question);
+  useEffect(() => {
+    // It would cover the buttons. Elsewhere the modal takes the focus itself.
+    if (question && Platform.OS === "ios") Keyboard.dismiss();
+  }, [question]);
   if (!question) return null;
   const { title, message, confirmLabel, destructive, answer } = question;
 

@@ -37,7 +37,7 @@ export function Segments<Value extends string>({
           >
             <View
               className={mergeClasses(
-                "grow items-center justify-center rounded-card px-2",
+                "min-h-9 items-center justify-center rounded-card px-2",
                 chosen && "bg-secondary",
               )}
             >
