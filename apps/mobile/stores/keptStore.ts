@@ -16,7 +16,7 @@ export const useKeptVersions = createAccountStore(
   () => ({ kept: {} as Record<string, KeptVersion> }),
 );
 
-export interface KeptFiles {
+interface KeptFiles {
   /** Where this run of the app finds each kept version's files. */
   uris: Record<string, { audio: string; artwork: string | null }>;
   /** From 0 to 1, for each download under way. */

@@ -17,7 +17,7 @@ const INAUDIBLE = 1e-7;
 
 const otherSide = (side: Side): Side => (side === "a" ? "b" : "a");
 
-export interface PairedFile {
+interface PairedFile {
   uri: string;
   durationSec: number;
 }
