@@ -29,6 +29,8 @@ export function buildApp(ctx: Context): FastifyInstance {
   const app = Fastify({
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
     requestTimeout: REQUEST_LIMITS.timeMs,
+    // A request that slips in during a stop is answered like any other.
+    return503OnClosing: false,
     routerOptions: { maxParamLength: LONGEST_URL_PART },
     frameworkErrors: (...failure) => sendRefusal(log, ...failure),
     // Spares loading Ajv and the serializer at start.

@@ -15,7 +15,7 @@ export type ErrorKind =
   | "unavailable"
   | "disk_full";
 
-export interface ErrorDetails {
+interface ErrorDetails {
   /** A finer code for clients; the kind is the code otherwise. */
   code?: string;
   fields?: Record<string, string>;

@@ -3,12 +3,12 @@ import { decodeMeteringHeader, METERING_HEADER_BYTES } from "./meteringPcm";
 import { SAMPLE_BYTES } from "./pcm";
 import { toCurve, type ShortTermCurve } from "./shortTerm";
 
-export interface Measurement extends LoudnessReading {
+interface Measurement extends LoudnessReading {
   measuredSec: number;
   shortTerm: ShortTermCurve;
 }
 
-export interface MeasureHooks {
+interface MeasureHooks {
   /** Bytes `start` up to, and without, `end` of the metering PCM. */
   readRange(start: number, end: number): Promise<ArrayBuffer>;
   /** Called between short slices of work. It may pause, or throw to cancel. */

@@ -20,7 +20,7 @@ export function resamplePeaks(
   });
 }
 
-export interface WaveformBox {
+interface WaveformBox {
   width: number;
   height: number;
   barWidth?: number;

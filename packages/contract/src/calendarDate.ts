@@ -17,7 +17,7 @@ const MONTHS = [
   "December",
 ];
 
-export const YEARS = { first: 1900, last: 2199 } as const;
+const YEARS = { first: 1900, last: 2199 } as const;
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const TIME_OF_DAY = /(t|,? )\d{1,2}:\d\d.*$/;

@@ -16,13 +16,13 @@ export const SOCKET_LIMITS = {
   sockets: 1000,
 } as const;
 
-export type VersionRoom = `version:${string}`;
+type VersionRoom = `version:${string}`;
 
 export function versionRoom(versionId: string): VersionRoom {
   return `version:${versionId}`;
 }
 
-export interface RemovedComment {
+interface RemovedComment {
   id: string;
   versionId: string;
 }

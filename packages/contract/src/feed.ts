@@ -6,6 +6,8 @@ import { idSchema, longText } from "./common";
 export interface FeedPost {
   id: string;
   ownerId: string;
+  /** For the post's own author only. */
+  versionId?: string;
   artistName: string;
   title: string;
   caption: string;

@@ -148,7 +148,7 @@ export function defaultLabel(versionNumber: number): string {
   return `Mix ${versionNumber}`;
 }
 
-export interface UploadRefusal {
+interface UploadRefusal {
   code: "too_large" | "unsupported_format";
   message: string;
 }

@@ -9,7 +9,7 @@ import { startServer, type RunningServer } from "../server";
 import { readSettings } from "../settings";
 import { freshStorage, type TestStorage } from "./storage";
 
-export interface TestServerOptions {
+interface TestServerOptions {
   env?: Record<string, string>;
   adapters?: Partial<Adapters>;
   /** False starts it without --local. */

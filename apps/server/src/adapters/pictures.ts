@@ -4,7 +4,7 @@ import { ARTWORK_LIMITS } from "@mixver/contract/projects";
 
 import { AppError } from "../errors";
 
-export interface ArtworkImages {
+interface ArtworkImages {
   full: Buffer;
   thumbnail: Buffer;
 }

@@ -1,10 +1,7 @@
 import type { Db } from "./schema";
 import type { JobRow } from "./tables/system";
 
-export type JobRequest = Pick<
-  JobRow,
-  "kind" | "subject" | "requestId" | "runAt"
->;
+type JobRequest = Pick<JobRow, "kind" | "subject" | "requestId" | "runAt">;
 export type LeasedJob = JobRow & { leaseId: string };
 
 export async function upsertJob(db: Db, job: JobRequest): Promise<void> {

@@ -9,7 +9,7 @@ export interface PageRequest {
   limit: number;
 }
 
-export interface PageOrder<Row> {
+interface PageOrder<Row> {
   /** Selected field → its column, most significant first; together unique. */
   by: Partial<Record<keyof Row, string>>;
   direction: "asc" | "desc";

@@ -1,6 +1,6 @@
 import { LoudnessMeter } from "../meter";
 
-export const amplitudeOf = (dbfs) => 10 ** (dbfs / 20);
+const amplitudeOf = (dbfs) => 10 ** (dbfs / 20);
 
 /** Interleaved samples of `signal(timeSec, channel)`. */
 export function render(

@@ -9,7 +9,7 @@ import { inspect } from "./inspect";
 import { DECODER_LIMITS } from "./limits";
 import { writeMeteringPcm } from "./metering";
 
-export interface DecoderOptions {
+interface DecoderOptions {
   /** By default ffmpeg where it is on PATH, else its WebAssembly build. */
   engine?: Decoder["engine"];
   maxSamples?: number;

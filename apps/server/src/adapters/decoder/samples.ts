@@ -9,7 +9,7 @@ import { BadAudioError } from "./decoder";
 import { runFfmpeg, type DecodeJob } from "./ffmpeg";
 import { DECODER_LIMITS } from "./limits";
 
-export interface SampleBlock {
+interface SampleBlock {
   layout: Required<StreamLayout>;
   /** Whole interleaved frames, good until the next block is asked for. */
   samples: Float64Array;

@@ -8,7 +8,7 @@ export interface OwnedRow {
   createdAt: string;
 }
 
-export interface CollectionRow extends OwnedRow {
+interface CollectionRow extends OwnedRow {
   type: CollectionType;
 }
 

@@ -1,6 +1,6 @@
 import { crc32 } from "node:zlib";
 import sharp from "sharp";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
 
 import { ARTWORK_LIMITS } from "@mixver/contract/projects";
 
@@ -41,6 +41,12 @@ async function claiming(format, width, height) {
   jpeg.writeUInt16BE(width, frame + 7);
   return jpeg;
 }
+
+test("decoding a picture has its time limit", async () => {
+  const timeout = vi.spyOn(sharp.prototype, "timeout");
+  await put(await plainPicture().png().toBuffer());
+  expect(timeout).toHaveBeenCalledWith({ seconds: 20 });
+});
 
 test("a phone photo is turned upright, resized and stripped", async () => {
   const photo = await plainPicture(4000, 200)

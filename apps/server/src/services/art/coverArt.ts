@@ -17,7 +17,7 @@ import type { ArtJobRow } from "../../repos/tables/art";
 import type { ProjectRow } from "../../repos/tables/projects";
 import { readUser } from "../accounts/accounts";
 import { assertDiskSpace } from "../media/diskSpace";
-import { removeMediaLater } from "../media/removal";
+import { abandonFolder } from "../media/removal";
 import { mediaUrl, sessionGrant } from "../media/signedUrls";
 import { projectPrefix } from "../media/storageKeys";
 import { admitPicture, applyArtwork } from "../projects/artwork";
@@ -108,7 +108,7 @@ export async function runArtJob(
     await spendPlace(ctx, placed.job);
   } catch (error) {
     await endArtJob(ctx.db, id, "failed");
-    await removeMediaLater(ctx, folderOf(placed));
+    await abandonFolder(ctx, folderOf(placed));
     if (!(error instanceof CoverArtError)) throw error;
     throw new AppError(
       "upstream_failed",

@@ -18,7 +18,7 @@ import { dropOpenUploads } from "../uploads/abandonedUploads";
 import { verifyOriginal, type Finding } from "../versions/verification";
 import { copyOriginal, copyOtherFiles } from "./copyFiles";
 
-export interface BackupReport {
+interface BackupReport {
   folder: string;
   copied: number;
   faults: Finding[];

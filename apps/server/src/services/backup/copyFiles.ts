@@ -8,7 +8,7 @@ import type { Original } from "../../repos/originals";
 import { sha256Of } from "../versions/checksums";
 import { isDerivedKey } from "../versions/mediaKeys";
 
-export type CopyOutcome = "present" | "copied" | "faulty";
+type CopyOutcome = "present" | "copied" | "faulty";
 
 /** False if the file has gone, or `accept` turns the copy down. */
 export function copyFile(

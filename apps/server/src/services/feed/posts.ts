@@ -25,11 +25,12 @@ import { readyVersion } from "../versions/access";
 import { audioUrls } from "../versions/audioUrls";
 import { takeFeedWrite } from "./writeRate";
 
-function toPost(ctx: Context, row: ShownPostRow): FeedPost {
+function toPost(ctx: Context, viewerId: string, row: ShownPostRow): FeedPost {
   const grant: Grant = { kind: "post", id: row.grantId };
   return {
     id: row.id,
     ownerId: row.ownerId,
+    versionId: row.ownerId === viewerId ? row.versionId : undefined,
     artistName: row.artistName,
     title: row.title,
     caption: row.caption,
@@ -47,7 +48,7 @@ export async function listPosts(
   page: PageRequest,
 ): Promise<Page<FeedPost>> {
   const rows = await pageShownPosts(ctx.db, viewerId, page);
-  return mapPage(rows, (row) => toPost(ctx, row));
+  return mapPage(rows, (row) => toPost(ctx, viewerId, row));
 }
 
 export async function readPost(
@@ -55,7 +56,11 @@ export async function readPost(
   viewerId: string,
   id: string,
 ): Promise<FeedPost> {
-  return toPost(ctx, found(await findShownPost(ctx.db, viewerId, id), "Post"));
+  return toPost(
+    ctx,
+    viewerId,
+    found(await findShownPost(ctx.db, viewerId, id), "Post"),
+  );
 }
 
 /** Call it in the owner's transaction, so that the version cannot go meanwhile. */

@@ -1,4 +1,5 @@
 import type { Context } from "../../context";
+import { found } from "../../errors";
 import { findProject } from "../../repos/projects";
 import { findUser } from "../../repos/users";
 import { enqueueJob } from "../jobQueue";
@@ -9,6 +10,19 @@ export const REMOVE_MEDIA_JOB = "removeMedia";
 /** Call it in the transaction that deletes the rows, so that no file outlives them. */
 export function removeMediaLater(ctx: Context, prefix: string): Promise<void> {
   return enqueueJob(ctx, REMOVE_MEDIA_JOB, prefix);
+}
+
+/**
+ * Clears what a failed request wrote into a project. If it failed because the
+ * project was deleted from under it, that is the refusal.
+ */
+export async function abandonFolder(
+  ctx: Context,
+  prefix: string,
+): Promise<void> {
+  await removeMediaLater(ctx, prefix);
+  const { storageId = "" } = readPrefix(prefix);
+  found(await findProject(ctx.db, { storageId }), "Project");
 }
 
 /** A late write makes the folders of a deleted project or account again. */

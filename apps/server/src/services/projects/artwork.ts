@@ -12,7 +12,7 @@ import { findProject, updateProject } from "../../repos/projects";
 import type { ProjectRow } from "../../repos/tables/projects";
 import { takeRate, type RateRule } from "../limits";
 import { assertDiskSpace } from "../media/diskSpace";
-import { removeMediaLater } from "../media/removal";
+import { abandonFolder, removeMediaLater } from "../media/removal";
 import { mediaUrl, type Grant } from "../media/signedUrls";
 import { projectPrefix } from "../media/storageKeys";
 import { transact } from "../transactions";
@@ -80,7 +80,7 @@ export async function applyArtwork(
     await ctx.media.put(`${prefix}/thumbnail.jpg`, thumbnail);
     await switchArtwork(ctx, project, artworkId);
   } catch (error) {
-    await removeMediaLater(ctx, prefix);
+    await abandonFolder(ctx, prefix);
     throw error;
   }
 }

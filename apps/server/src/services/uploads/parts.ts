@@ -26,7 +26,7 @@ import {
 
 const { partBytes } = VERSION_LIMITS;
 
-export interface IncomingPart {
+interface IncomingPart {
   number: number;
   body: Readable;
   /** The SHA-256 that the sender computed, in hex. */

@@ -12,14 +12,14 @@ import {
 } from "../../repos/uploads";
 import { findVersion, updateVersion } from "../../repos/versions";
 import { assertDiskSpace } from "../media/diskSpace";
-import { removeMediaLater } from "../media/removal";
+import { abandonFolder, removeMediaLater } from "../media/removal";
 import { projectPrefix } from "../media/storageKeys";
 import { ownedProject } from "../projects/projects";
 import { transact } from "../transactions";
 import { folderOf, originalKey } from "../versions/mediaKeys";
 
 /** Makes the new upload the version's own, inside a transaction. */
-export type AttachUpload = (tx: Context, versionId: string) => Promise<void>;
+type AttachUpload = (tx: Context, versionId: string) => Promise<void>;
 
 /**
  * Opens an upload in the media store, which a transaction must not wait for.
@@ -49,8 +49,7 @@ export async function withNewUpload<Result>(
       });
     });
   } finally {
-    if (!(await findUpload(ctx.db, { id })))
-      await removeMediaLater(ctx, folder);
+    if (!(await findUpload(ctx.db, { id }))) await abandonFolder(ctx, folder);
   }
 }
 

@@ -1,7 +1,7 @@
 import { polyline, spread, type Point } from "./svg";
 
 /** Closed outlines within −1 to 1; one inside another is a hole. */
-export type Shape = Point[][];
+type Shape = Point[][];
 
 const TURN = 2 * Math.PI;
 const { abs, cos, sin, PI } = Math;
@@ -91,7 +91,7 @@ function swell(y: number): Point[] {
 }
 
 // prettier-ignore
-export const EMBLEMS = {
+const EMBLEMS = {
   sun: [circle(0.5), ...around(28, corners("-0.02 -0.58, -0.05 -1, 0.05 -1, 0.02 -0.58"))],
   sunset: [slice(-1, 0.04), slice(0.1, 0.32), slice(0.41, 0.57), slice(0.68, 0.78), slice(0.9, 0.96)],
   moon: [rotate([...arc([0, 0], 0.95, 0.85, TURN - 0.85), ...arc([0.45, 0], 0.735, TURN - 1.328, 1.328)], -0.45)],

@@ -42,6 +42,7 @@ test("a post gives its version's audio and artwork, and nothing else of it", asy
   await artist.patch(project, { title: "Secret working title" });
   await artist.upload(version.projectId, shortWav(880));
 
+  expect(post.versionId).toBe(version.id);
   const seen = await reader.get<FeedPost>(`/feed/${post.id}`);
   expect(seen).toEqual({
     id: post.id,

@@ -6,6 +6,7 @@ import type { Account } from "@mixver/testkit/client";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { useTestServer } from "../../../__tests__/harness";
+import { plainPicture } from "../../../__tests__/pictures";
 import { badAudio } from "../../../adapters/decoder/badAudio";
 import { DAY_MS } from "../../../durations";
 import { countRows } from "../../../repos/counts";
@@ -13,6 +14,7 @@ import { findProject } from "../../../repos/projects";
 import { REMOVE_MEDIA_JOB } from "../../media/removal";
 import {
   freshProject,
+  outcome,
   PART,
   reread,
   shortWav,
@@ -79,6 +81,27 @@ describe.each(["writePlaybackCopy", "writeDataSaverCopy"] as const)(
         );
       },
     );
+  },
+);
+
+it.each([
+  ["put", "PUT", "artwork", () => plainPicture().png().toBuffer()],
+  [
+    "beginUpload",
+    "POST",
+    "versions",
+    () => ({ fileName: "a.wav", sizeBytes: 9 }),
+  ],
+] as const)(
+  "a %s into a project that has just gone is 404",
+  async (write, method, path, body) => {
+    vi.spyOn(server.ctx.media, write).mockImplementationOnce(async () => {
+      await me.delete(`/projects/${projectId}`);
+      throw new Error("ENOENT");
+    });
+    expect(
+      await outcome(me, method, `/projects/${projectId}/${path}`, await body()),
+    ).toBe("404 not_found");
   },
 );
 
