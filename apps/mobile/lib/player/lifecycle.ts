@@ -79,6 +79,7 @@ function openAccount(account: string): () => void {
   let isOpen = true;
   const foreground = AppState.addEventListener("change", (status) => {
     if (status === "active") catchUp();
+    else recovery.onAppHidden();
   });
   const stops = [
     () => foreground?.remove(),

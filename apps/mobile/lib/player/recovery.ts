@@ -14,6 +14,7 @@ import {
   readPosition,
   type TransportObserver,
 } from "./transport";
+import { beginWait, mayHidePause, type Wait } from "./wait";
 
 const CHECK_EVERY_MS = 3000;
 /** After this long, music that started by itself would startle. */
@@ -29,16 +30,6 @@ function announceSkip(track: Track, reason: string): void {
   toast(`${numberedTitle(track)} ${reason}, so it was skipped.`, {
     tone: "error",
   });
-}
-
-/** One stretch of waiting for one entry. */
-interface Wait {
-  key: number;
-  sinceMs: number;
-  checks: number;
-  sawOutage: boolean;
-  isChecking: boolean;
-  timer?: ReturnType<typeof setTimeout>;
 }
 
 /**
@@ -67,14 +58,7 @@ export class Recovery implements TransportObserver {
     const isNew = this.wait?.key !== key;
     if (isNew) {
       this.endWait();
-      const sinceMs = Date.now();
-      this.wait = {
-        key,
-        sinceMs,
-        checks: 0,
-        sawOutage: false,
-        isChecking: false,
-      };
+      this.wait = beginWait(key);
       this.checkLater(this.wait);
     }
     // At once, because Android runs no timers in the background.
@@ -98,6 +82,10 @@ export class Recovery implements TransportObserver {
         if (++this.skipsInARow >= back.entries.length) pause();
       }
     });
+  }
+
+  onAppHidden(): void {
+    if (this.wait) this.wait.wasUnwatched = true;
   }
 
   checkNow(): void {
@@ -134,15 +122,25 @@ export class Recovery implements TransportObserver {
       this.retried = null;
       if (readPosition() === 0) this.skipToKept();
     } else if (answer !== "served" || wait.checks++ >= this.patience(wait)) {
+      if (mayHidePause(wait, this.condition)) return this.standBy();
       wait.checks = 0;
       wait.sawOutage = false;
+      wait.loadedAtMs = Date.now();
       this.retryOrSkip(wait.key, answer);
     }
   }
 
-  private patience({ sawOutage }: Wait): number {
+  /** Loads the same place, ready for Play from the app or the lock screen. */
+  private standBy(): void {
+    load(state().queue, readPosition(), false);
+    toast("The connection is back. Press Play to go on.");
+  }
+
+  private patience(wait: Wait): number {
     if (this.condition === "failed") return PATIENCE.failed;
-    if (sawOutage) return PATIENCE.afterOutage;
+    // The native player knows whether it was paused, so it gets time to resume.
+    if (mayHidePause(wait, this.condition)) return PATIENCE.buffering;
+    if (wait.sawOutage) return PATIENCE.afterOutage;
     return this.condition === "opening" ? PATIENCE.opening : PATIENCE.buffering;
   }
 

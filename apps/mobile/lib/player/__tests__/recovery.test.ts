@@ -13,11 +13,13 @@ import {
   isIos,
   lastToast,
   order,
+  outside,
   pass,
   playAlbum,
   player,
   restart,
   server,
+  setAppState,
   setOnline,
   version,
 } from "./support/listener";
@@ -78,16 +80,52 @@ describe("a dropped network", () => {
     while (player().phase !== "playing") await pass(0.25);
     expect(Math.abs(phone.playlist.time - 30)).toBeLessThan(1);
   });
+});
 
-  if (!isIos) {
-    test("is mended in the background, where no timer runs", async () => {
-      await loseNetworkAt(30);
-      await pass(10, { timers: false });
-      await setOnline(true);
-      await pass(1, { timers: false });
-      expectPlaying("amber");
-    });
+describe("a dropped network with the phone locked", () => {
+  /** Android runs no timers in the background. */
+  const passLocked = (seconds) => pass(seconds, { timers: isIos });
+
+  async function loseNetworkLocked() {
+    await loseNetworkAt(30);
+    await pass(1);
+    setAppState("background");
+    await passLocked(10);
   }
+
+  test.each([true, false])(
+    "leaves unplugged headphones paused (the native player outlasts it: %s)",
+    async (outlastsOutage) => {
+      Object.assign(phone, { outlastsOutage });
+      await loseNetworkLocked();
+      phone.playlist.pause();
+      await setOnline(true);
+      await passLocked(45);
+      expectPaused();
+      await outside("play");
+      expectPlaying("amber");
+      expect(Math.abs(phone.playlist.time - 30.5)).toBeLessThan(1);
+    },
+  );
+
+  test("does not start when the phone is unlocked either", async () => {
+    await loseNetworkLocked();
+    phone.playlist.pause();
+    phone.isOnline = true;
+    setAppState("active");
+    await pass(45);
+    expectPaused();
+    expect(lastToast()).toBe("The connection is back. Press Play to go on.");
+  });
+
+  test("resumes where the native player does", async () => {
+    phone.outlastsOutage = true;
+    await loseNetworkLocked();
+    await setOnline(true);
+    await passLocked(0.5);
+    expectPlaying("amber");
+    expect(Math.abs(phone.playlist.time - 30.5)).toBeLessThan(1);
+  });
 });
 
 describe.each(isIos ? [true, false] : [false])(
@@ -113,6 +151,18 @@ describe.each(isIos ? [true, false] : [false])(
       // Once iOS has passed over it, nothing tells it from the listener's skip.
       expect(lastToast()).toBe(passesOverFailures ? undefined : SKIPPED);
     });
+
+    test.each(["refused", "undecodable"])(
+      "does not stop a locked phone (%s)",
+      async (fault) => {
+        phone[fault] = ["/media/basalt"];
+        await playAlbum(ALBUM);
+        seekTo(59);
+        setAppState("background");
+        await pass(45, { timers: isIos });
+        expectPlaying("cinder");
+      },
+    );
 
     test("ends in a pause when no track loads, even on repeat", async () => {
       cycleRepeat();

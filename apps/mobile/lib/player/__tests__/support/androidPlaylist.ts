@@ -124,6 +124,7 @@ export class AndroidPlaylist extends Playlist {
   run(seconds) {
     this.hasService = phone.lockScreen?.owner === this;
     if (this.state === "buffering") {
+      if (phone.outlastsOutage && !phone.canReach(this.uri)) return;
       return phone.canLoad(this.uri) ? this.enter("ready") : this.fail();
     }
     if (!this.playing) return;

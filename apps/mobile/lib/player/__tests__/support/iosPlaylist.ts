@@ -30,9 +30,11 @@ export class IosPlaylist extends Playlist {
     this.report();
   }
 
+  /** Only the time observer reports it, and only if time was running. */
   pause() {
+    const wasPlaying = this.playing;
     this.rate = 0;
-    this.report();
+    if (wasPlaying) this.report();
   }
 
   /** Every item is made anew, and only an audible player is started again. */
@@ -125,10 +127,12 @@ export class IosPlaylist extends Playlist {
       return;
     }
     const wasPlaying = this.playing;
-    // A stream that broke off does not come back by itself.
+    if (phone.outlastsOutage && phone.canReach(this.uri)) {
+      this.isStalled = false;
+    }
     this.isStalled ||= this.rate > 0 && !phone.canReach(this.uri);
     if (this.playing) this.time += seconds;
-    if (wasPlaying) this.report();
+    if (wasPlaying || this.playing) this.report();
     if (this.time < phone.durationOf(this.uri)) return;
     if (this.loop === "single") {
       this.time = 0;

@@ -1,4 +1,4 @@
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { Asset } from "expo-asset";
 import { File, Paths } from "expo-file-system";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -84,6 +84,14 @@ export async function setOnline(isOnline) {
   await checkConnection();
 }
 
+const appStateListeners = new Set();
+
+/** "background" is a locked phone, or another app in front. */
+export function setAppState(status) {
+  AppState.currentState = status;
+  for (const listener of appStateListeners) listener(status);
+}
+
 export async function signIn() {
   const account = { userId: "robin", email: "robin@example.com", token: "t" };
   saveSession({ serverUrl: SERVER, account });
@@ -151,6 +159,11 @@ beforeEach(async () => {
     .mockImplementation(async function () {
       return Object.assign(this, { downloaded: true, localUri: PLACEHOLDER });
     });
+  jest.spyOn(AppState, "addEventListener").mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  setAppState("active");
   api.defaults.adapter = axios.defaults.adapter = answer;
   Object.assign(server, { versions: new Map(), signature: "first" });
   phone.reset();

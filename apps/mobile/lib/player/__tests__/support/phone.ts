@@ -9,6 +9,8 @@ function initialState() {
     undecodable: [],
     /** AVQueuePlayer mostly drops an item that fails, but may also sit on it. */
     passesOverFailures: true,
+    /** Whether the native player outlasts an outage and goes on by itself. */
+    outlastsOutage: false,
     /** As on Android 15 and later, while the app has no screen open. */
     focusNeedsService: false,
     durations: {},
