@@ -7,7 +7,8 @@ import { signUp, type ApiClient } from "@mixver/testkit/client";
 import { startServerProcess } from "@mixver/testkit/serverProcess";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
-import { button } from "./support/controls";
+import { expectAccessible } from "./support/accessibility";
+import { button, field } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import {
   fileOnDisk,
@@ -91,6 +92,7 @@ test("after a reload it asks for the file, and never joins two files", async ({
   await uploadFirstPart(page, path);
   await page.reload();
   await expect(row).toContainText("Choose the file again");
+  await expectAccessible(page);
   await page.unroute(LAST_PART);
   const sent = partsSentBy(page);
 
@@ -114,4 +116,50 @@ test("after a reload it asks for the file, and never joins two files", async ({
     await expect(versionRow(page, 2)).toContainText("Current");
     expect((await newest(account, id)).sha256).toBe(sha256(rebounce));
   });
+
+  await test.step("a failed version takes another file under its number", async () => {
+    const words = fileOnDisk("Lyrics.wav", Buffer.from("These are lyrics."));
+    await pick(page, "Upload version", words);
+    await pick(page, "Replace file", fileOnDisk("Mix.wav", synthesizeWav()));
+    await expect(versionRow(page, 3)).toContainText("Current");
+    expect(await newest(account, id)).toMatchObject({ fileName: "Mix.wav" });
+  });
+});
+
+test("a second tab leaves the first one's upload alone, and no draft is lost", async ({
+  account,
+  context,
+  openApp,
+}) => {
+  const { id, projectId } = await account.upload(
+    (await account.createProject()).id,
+  );
+  const first = await openApp(`/project/${projectId}`);
+  let letThrough = () => {};
+  const held = new Promise<void>((resolve) => (letThrough = resolve));
+  await first.route(LAST_PART, (route) => held.then(() => route.continue()));
+  await pick(first, "Upload version", fileOnDisk("Song.wav", bounce));
+  await expect(first.getByTestId("upload-strip")).toContainText("v2");
+  const second = await context.newPage();
+  await second.goto(`/app/project/${projectId}`);
+  await expect(second.getByTestId("upload-row")).toContainText(
+    "Uploading from another tab or device",
+  );
+  await expect(second.getByTestId("upload-strip")).toBeHidden();
+  letThrough();
+  await expect(versionRow(second, 2)).toContainText("Current");
+
+  // Too long to be sent, so each can only stay a draft.
+  const label = "L".repeat(VERSION_LIMITS.label + 1);
+  const notes = "N".repeat(VERSION_LIMITS.notes + 1);
+  await versionRow(first, 1).getByText("Mix 1").click();
+  await versionRow(second, 1).getByText("Mix 1").click();
+  await field(first, "Label").fill(label);
+  await expect(field(second, "Label")).toHaveValue(label);
+  await field(second, "Notes").fill(notes);
+  await expect(field(first, "Notes")).toHaveValue(notes);
+  await second.close();
+  await first.goto(`/app/version/${id}`);
+  await expect(field(first, "Label")).toHaveValue(label);
+  await expect(field(first, "Notes")).toHaveValue(notes);
 });

@@ -39,9 +39,9 @@ export const NO_PROGRESS: Progress = {
   bytesPerSec: null,
 };
 
-/** The account's unfinished uploads, oldest first. */
+/** Unfinished uploads, oldest first. Only the tab with the file can send one. */
 export const useUploads = createAccountStore<{ uploads: Upload[] }>(
-  { name: "uploads", version: 1 },
+  { name: "uploads", version: 1, tabs: "apart" },
   () => ({ uploads: [] }),
 );
 

@@ -11,6 +11,7 @@ import { deleteAccount, signOut } from "@/lib/account/signIn";
 import { get } from "@/lib/api/client";
 import { useOnline } from "@/lib/api/connection";
 import { countOf } from "@/lib/format";
+import { unsavedDrafts, useDrafts } from "@/lib/versions/drafts";
 import { useOutbox } from "@/stores/outbox";
 import { confirm, toast } from "@/stores/prompts";
 import { useSession } from "@/stores/session";
@@ -19,7 +20,10 @@ import { useUploads } from "@/stores/uploads";
 async function askToSignOut(): Promise<void> {
   const { waiting, refused } = useOutbox.getState();
   const unsent =
-    waiting.length + refused.length + useUploads.getState().uploads.length;
+    waiting.length +
+    refused.length +
+    useUploads.getState().uploads.length +
+    unsavedDrafts(useDrafts.getState()).length;
   const agreed =
     unsent === 0 ||
     (await confirm({

@@ -21,7 +21,7 @@ function problemSeenFromAfar({
     : {
         kind: "needsFile",
         message:
-          "This upload is not running on this device. If it has stopped, choose its file to go on here.",
+          "Uploading from another tab or device. If that was closed, choose the file to go on here.",
       };
 }
 

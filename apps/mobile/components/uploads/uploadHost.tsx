@@ -1,9 +1,11 @@
 import { useEffect } from "react";
 
 import { listenForDrops } from "@/lib/device/fileDrop";
+import { askBeforeClosing } from "@/lib/device/thisTab";
 import { resumeUploads } from "@/lib/upload/commands";
 import { finishAllDrafts } from "@/lib/versions/drafts";
 import { toast, toastError } from "@/stores/prompts";
+import { useUploads } from "@/stores/uploads";
 
 /** Sends the uploads and typed text that an earlier run left behind. */
 export function UploadHost(): null {
@@ -15,5 +17,13 @@ export function UploadHost(): null {
       onDrop: () => toast("Open a project, then drop your bounces on it."),
     });
   }, []);
+
+  const isUploading = useUploads(({ uploads }) =>
+    uploads.some(({ problem }) => !problem),
+  );
+  useEffect(
+    () => (isUploading ? askBeforeClosing() : undefined),
+    [isUploading],
+  );
   return null;
 }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { ValidationError } from "yup";
 
 import type { Version } from "@mixver/contract/versions";
@@ -27,25 +27,29 @@ export function DraftInput({
   const key = draftKey(version.id, field);
   const draft = useDrafts(({ drafts }) => drafts[key]);
   const online = useOnline();
-  const typed = draft?.text;
+  // Only the tab that is typed in saves; the others just show the draft.
+  const [keystrokes, setKeystrokes] = useState(0);
 
   // Offline, saving at each pause would only fill the outbox with half sentences.
   useEffect(() => {
-    if (typed === undefined || !online) return undefined;
+    if (keystrokes === 0 || !online) return undefined;
     const timer = setTimeout(
       () => saveDraft(key).catch(toastError),
       TYPING_PAUSE_MS,
     );
     return () => clearTimeout(timer);
-  }, [key, typed, online]);
+  }, [key, keystrokes, online]);
   useEffect(() => () => void finishDraft(key).catch(toastError), [key]);
 
   const patch = draft && patchOf(draft);
   return (
     <Input
-      value={typed ?? version[field]}
+      value={draft?.text ?? version[field]}
       error={ValidationError.isError(patch) ? patch.message : undefined}
-      onChangeText={(text) => typeDraft(version, field, text)}
+      onChangeText={(text) => {
+        typeDraft(version, field, text);
+        setKeystrokes((count) => count + 1);
+      }}
       onBlur={() => void finishDraft(key).catch(toastError)}
       {...props}
     />

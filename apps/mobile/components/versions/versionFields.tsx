@@ -6,7 +6,7 @@ import { defaultLabel, type Version } from "@mixver/contract/versions";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useOnline } from "@/lib/api/connection";
-import { patchOf, useDrafts } from "@/lib/versions/drafts";
+import { patchOf, unsavedDrafts, useDrafts } from "@/lib/versions/drafts";
 import { useOutbox } from "@/stores/outbox";
 import { DraftInput } from "./draftInput";
 
@@ -15,9 +15,8 @@ const GROWING = "web:[field-sizing:content]";
 
 function SaveState({ versionId }: { versionId: string }): ReactElement {
   const online = useOnline();
-  const unsaved = Object.values(useDrafts(({ drafts }) => drafts)).flatMap(
-    (draft) =>
-      draft?.version.id === versionId && draft.text !== draft.base ? draft : [],
+  const unsaved = unsavedDrafts(useDrafts((state) => state)).filter(
+    ({ version }) => version.id === versionId,
   );
   const isQueued = useOutbox(({ waiting }) =>
     waiting.some(({ request }) => request.url === `/versions/${versionId}`),

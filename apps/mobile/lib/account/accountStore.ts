@@ -12,13 +12,20 @@ import {
   type PersistOptions,
 } from "zustand/middleware";
 
-import { followAccount } from "./lifecycle";
+import { watchOtherTabs } from "@/lib/device/otherTabs";
+import { tabStorage } from "@/lib/device/thisTab";
+import { followAccount, onSignOut } from "./lifecycle";
 import { storageKey } from "./storage";
 
-type Options<State, Stored> = { name: string; version: number } & Pick<
-  PersistOptions<State, Stored>,
-  "migrate" | "partialize" | "merge"
->;
+type Options<State, Stored> = {
+  name: string;
+  version: number;
+  /**
+   * In a browser, "apart" gives each tab a state of its own, and "together"
+   * keeps every tab's the same. Otherwise the tab that wrote last is remembered.
+   */
+  tabs?: "apart" | "together";
+} & Pick<PersistOptions<State, Stored>, "migrate" | "partialize" | "merge">;
 
 const loading = new Map<string, Promise<void>>();
 
@@ -32,9 +39,10 @@ export async function accountStoresLoaded(): Promise<void> {
  * first state when the account closes, and loads the next account's by itself.
  */
 export function createAccountStore<State, Stored = State>(
-  options: Options<State, Stored>,
+  { tabs, ...options }: Options<State, Stored>,
   initialState: StateCreator<State, [["zustand/persist", unknown]]>,
 ): UseBoundStore<Mutate<StoreApi<State>, [["zustand/persist", Stored]]>> {
+  const storage = tabs === "apart" ? tabStorage : AsyncStorage;
   let key: string | null = null;
   // Until the saved state is read, a write would replace it with an empty one.
   let writable = false;
@@ -46,13 +54,13 @@ export function createAccountStore<State, Stored = State>(
       storage: createJSONStorage<Stored>(() => ({
         getItem: async () => {
           const reading = key;
-          const saved = reading && (await AsyncStorage.getItem(reading));
+          const saved = reading && (await storage.getItem(reading));
           writable = reading === key;
           return writable ? saved : null;
         },
         setItem: (_name, value) =>
-          key && writable && AsyncStorage.setItem(key, value),
-        removeItem: () => key && AsyncStorage.removeItem(key),
+          key && writable && storage.setItem(key, value),
+        removeItem: () => key && storage.removeItem(key),
       })),
     }),
   );
@@ -65,5 +73,15 @@ export function createAccountStore<State, Stored = State>(
       loading.set(options.name, Promise.resolve(store.persist.rehydrate()));
     }
   });
+  if (tabs === "apart") {
+    onSignOut((account) =>
+      tabStorage.removeItem(storageKey(account, options.name)),
+    );
+  }
+  if (tabs === "together") {
+    watchOtherTabs((written) => {
+      if (written === key) void store.persist.rehydrate();
+    });
+  }
   return store;
 }

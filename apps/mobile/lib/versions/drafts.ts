@@ -15,7 +15,7 @@ import { createTurns } from "@/lib/turns";
 
 export type TextField = "label" | "notes" | "changeLog";
 
-export interface Draft {
+interface Draft {
   version: VersionRef;
   field: TextField;
   text: string;
@@ -23,10 +23,24 @@ export interface Draft {
   base: string;
 }
 
-/** Typed text, saved at each key, so that no refetch or restart can take it. */
-export const useDrafts = createAccountStore<{
+interface Drafts {
   drafts: Partial<Record<string, Draft>>;
-}>({ name: "versionDrafts", version: 1 }, () => ({ drafts: {} }));
+}
+
+/** Typed text, saved at each key, so that no refetch or restart can take it. */
+export const useDrafts = createAccountStore<Drafts>(
+  { name: "versionDrafts", version: 1, tabs: "together" },
+  () => ({
+    drafts: {},
+  }),
+);
+
+/** The drafts with text that the outbox has not been given. */
+export function unsavedDrafts({ drafts }: Drafts): Draft[] {
+  return Object.values(drafts).flatMap((draft) =>
+    draft && draft.text !== draft.base ? draft : [],
+  );
+}
 
 export const draftKey = (versionId: string, field: TextField): string =>
   `${versionId}/${field}`;
