@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import type { VersionRef } from "@/lib/api/versionCache";
 import { checkVersion } from "@/lib/masterCheck/checkVersion";
 
-export type CheckRun =
+type CheckRun =
   | { status: "idle" }
   | { status: "running"; fraction: number }
   | { status: "failed"; error: unknown };

@@ -22,6 +22,13 @@
       #root {
         display: flex;
       }
+      /* Until the app's script has arrived and drawn its first screen. */
+      #root:empty::before {
+        content: "Loading…";
+        margin: auto;
+        color: hsl(var(--muted-text));
+        font-family: system-ui, sans-serif;
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: hsl(var(--border)) transparent;

@@ -49,6 +49,18 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
+export function confirmDelete(
+  title: string,
+  consequence: string,
+): Promise<boolean> {
+  return confirm({
+    title: `Delete “${title}”?`,
+    message: consequence,
+    confirmLabel: "Delete",
+    destructive: true,
+  });
+}
+
 export function toast(
   message: string,
   options: Omit<Toast, "message"> = {},

@@ -11,11 +11,12 @@ import { Field, FormError } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useForm } from "@/hooks/useForm";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { catalogEdits } from "@/lib/api/catalog";
-import { confirmDelete } from "@/lib/confirmDelete";
 import { changedFields } from "@/lib/outbox/defineEdit";
-import { confirmDiscard, toast } from "@/stores/prompts";
-import { DateField, UpcField } from "./catalogFields";
+import { confirmDelete, confirmDiscard, toast } from "@/stores/prompts";
+import { DateField } from "./dateField";
+import { UpcField } from "./upcField";
 
 type Details = Pick<CatalogItem, "title" | "isrc" | "upc" | "releaseDate">;
 
@@ -67,6 +68,7 @@ export function CatalogSheet({
     onClose();
   };
 
+  useLeaveGuard(form.dirty);
   return (
     <Sheet
       visible

@@ -8,7 +8,7 @@ import { PagedList } from "@/components/ui/pagedList";
 import { Sheet } from "@/components/ui/sheet";
 import { Checkbox } from "@/components/ui/toggles";
 import { collectionEdits, useCollections } from "@/lib/api/collections";
-import { listing } from "@/lib/projectListEdits";
+import { listing } from "@/lib/projects/listing";
 import { CollectionSheet } from "./collectionSheet";
 import { TYPE_NAMES } from "./collectionTypes";
 

@@ -14,9 +14,9 @@ import { Text } from "@/components/ui/text";
 import { usePlayback } from "@/hooks/usePlayback";
 import { coverOf, useProjectLookup } from "@/hooks/useProjectLookup";
 import { collectionEdits, useCollections } from "@/lib/api/collections";
-import { confirmDelete } from "@/lib/confirmDelete";
 import { countOf, dotted } from "@/lib/format";
 import { playVersionIds, togglePlayback } from "@/lib/player/commands";
+import { confirmDelete } from "@/stores/prompts";
 import { CollectionSheet } from "./collectionSheet";
 import { TYPE_NAMES } from "./collectionTypes";
 

@@ -11,6 +11,7 @@ import { Field, FormError } from "@/components/ui/field";
 import { Segments } from "@/components/ui/segments";
 import { Sheet } from "@/components/ui/sheet";
 import { useForm } from "@/hooks/useForm";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { collectionEdits } from "@/lib/api/collections";
 import { changedFields } from "@/lib/outbox/defineEdit";
 import { TYPE_NAMES } from "./collectionTypes";
@@ -53,11 +54,13 @@ export function CollectionSheet({
       onClose();
     },
   });
+  const unsaved = form.values.title !== initialValues.title;
+  useLeaveGuard(unsaved);
   return (
     <Sheet
       visible
       title={collection ? "Rename collection" : "New collection"}
-      unsaved={form.values.title !== initialValues.title}
+      unsaved={unsaved}
       onClose={onClose}
     >
       <Field form={form} name="title" label="Title" autoCapitalize="words" />

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useLocalSearchParams } from "expo-router";
 
-import type { ArtJob } from "@mixver/contract/art";
+import type { ArtAllowance, ArtJob } from "@mixver/contract/art";
 
 import { Artwork } from "@/components/ui/artwork";
 import { PagedList } from "@/components/ui/pagedList";
@@ -13,6 +13,12 @@ import { Touchable } from "@/components/ui/touchable";
 import { useArtAllowance, useArtJobs } from "@/lib/api/art";
 import { ConceptPreview, type Choice } from "./conceptPreview";
 import { PromptForm } from "./promptForm";
+
+const ABOUT: Record<ArtAllowance["generator"], string> = {
+  procedural:
+    "The covers are procedural, not AI: shapes and type, composed from the English words for colours, moods and motifs in your description. Only Latin and Cyrillic words of the title are set.",
+  image_server: "The covers come from this server's own image generator.",
+};
 
 function Concepts({
   job,
@@ -57,6 +63,11 @@ export function CoverArtScreen(): ReactElement {
               <View className="pb-6 pt-2">
                 <PromptForm projectId={id} allowance={allowance} />
               </View>
+            }
+            footer={
+              <Text variant="small" tone="muted" className="text-center">
+                {ABOUT[allowance.generator]}
+              </Text>
             }
             renderItem={(job) => <Concepts job={job} onChoose={setChoice} />}
             empty={{

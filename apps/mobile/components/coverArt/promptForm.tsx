@@ -18,12 +18,6 @@ import { generateArt } from "@/lib/api/art";
 import { useOnline } from "@/lib/api/connection";
 import { formatCalendarDate } from "@/lib/format";
 
-const ABOUT: Record<ArtAllowance["generator"], string> = {
-  procedural:
-    "The covers are procedural, not AI: shapes and type, composed from the English words for colours, moods and motifs in your description. Only Latin and Cyrillic words of the title are set.",
-  image_server: "The covers come from this server's own image generator.",
-};
-
 export function PromptForm({
   projectId,
   allowance,
@@ -31,7 +25,7 @@ export function PromptForm({
   projectId: string;
   allowance: ArtAllowance;
 }): ReactElement {
-  const { limit, remaining, resetsOn, generator } = allowance;
+  const { limit, remaining, resetsOn } = allowance;
   const online = useOnline();
   const form = useForm({
     schema: artPromptSchema,
@@ -73,9 +67,6 @@ export function PromptForm({
       />
       <Text variant="label" className="text-center">
         {remaining} of {limit} generations left this month
-      </Text>
-      <Text variant="small" tone="muted" className="text-center">
-        {ABOUT[generator]}
       </Text>
     </View>
   );

@@ -28,7 +28,7 @@ function PostRow({ post }: { post: FeedPost }): ReactElement {
           <View
             role="img"
             aria-label={countOf(post.commentCount, "comment")}
-            className="flex-row items-center gap-1 pr-2"
+            className="items-center pr-1"
           >
             <Icon name="message-circle" size={16} color="muted-text" />
             <Text variant="figure" tone="muted">

@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { Project } from "@mixver/contract/projects";
 
 import { ProjectPlayActions } from "@/components/player/projectPlayActions";
+import { ProjectActions } from "@/components/projects/projectActions";
 import { ProjectHeader } from "@/components/projects/projectHeader";
 import { Button } from "@/components/ui/button";
 import { PagedList } from "@/components/ui/pagedList";
@@ -124,7 +125,14 @@ export function ProjectScreen(): ReactElement {
     if (isGone) dropStoppedUploads(id);
   }, [isGone, id]);
   return (
-    <Screen title="Project" backTo="/projects" scroll={false}>
+    <Screen
+      title="Project"
+      backTo="/projects"
+      scroll={false}
+      actions={
+        project.data && !isGone && <ProjectActions project={project.data} />
+      }
+    >
       <QueryState query={project}>
         {(data) => <History project={data} query={versions} />}
       </QueryState>

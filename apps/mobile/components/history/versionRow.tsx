@@ -58,11 +58,9 @@ export function VersionRow({
           Damaged. Open it to repair.
         </Text>
       )}
-      {logged !== "" && (
-        <Text variant="small" numberOfLines={1}>
-          {logged}
-        </Text>
-      )}
+      <Text variant="small" tone={logged ? "plain" : "muted"} numberOfLines={1}>
+        {logged || version.fileName}
+      </Text>
       {change && (
         <Text variant="figure" tone="secondary" className="text-xs">
           {change}

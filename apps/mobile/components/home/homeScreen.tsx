@@ -48,7 +48,7 @@ function FirstMixPrompt({
   hasProjects: boolean;
 }): ReactElement {
   return (
-    <Card>
+    <Card className="p-0">
       <EmptyState
         icon="upload"
         title="Upload your first mix"

@@ -13,8 +13,11 @@ import { TrackRow } from "@/components/ui/trackRow";
 import { useProjectLookup } from "@/hooks/useProjectLookup";
 import { useAllProjects } from "@/lib/api/wholeList";
 import { dotted } from "@/lib/format";
-import { listing, swapping } from "@/lib/projectListEdits";
+import { listing, swapping } from "@/lib/projects/listing";
 import { ProjectPicker } from "./projectPicker";
+
+/** The list lies in a screen that scrolls as a whole, so every row is drawn. */
+const ROWS_AT_A_TIME = 30;
 
 interface ListProps {
   projectIds: string[];
@@ -68,8 +71,9 @@ export function ListedProjects({
   const projects = useProjectLookup()(list.projectIds);
   const [isArranging, setArranging] = useState(false);
   const [isPicking, setPicking] = useState(false);
+  const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
 
-  const rows = projects.map((project, at) => {
+  const rows = projects.slice(0, rowCount).map((project, at) => {
     const current = project.currentVersion;
     return (
       <View key={project.id} role="listitem">
@@ -127,6 +131,13 @@ export function ListedProjects({
           )
         }
       </QueryState>
+      {projects.length > rowCount && (
+        <Button
+          label={`Show more (${projects.length - rowCount} left)`}
+          variant="link"
+          onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}
+        />
+      )}
       <Button
         label="Add projects"
         icon="plus"

@@ -11,8 +11,8 @@ import { Sheet } from "@/components/ui/sheet";
 import { Checkbox } from "@/components/ui/toggles";
 import { itemsOf } from "@/lib/api/paging";
 import { useAllProjects } from "@/lib/api/wholeList";
-import { listing } from "@/lib/projectListEdits";
-import { matchesSearch } from "@/lib/projectSearch";
+import { listing } from "@/lib/projects/listing";
+import { matchesSearch } from "@/lib/projects/search";
 
 export function ProjectPicker({
   projectIds,

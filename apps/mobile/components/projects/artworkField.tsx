@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Notice, OfflineNotice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useOnline } from "@/lib/api/connection";
-import { chooseArtwork } from "@/lib/artwork";
+import { chooseArtwork } from "@/lib/projects/artwork";
 
 export function ArtworkField({
   url,
@@ -15,7 +15,7 @@ export function ArtworkField({
 }: {
   url: string | null;
   title: string;
-  onChange: (uri: string) => void;
+  onChange: (uri: string | null) => void;
 }): ReactElement {
   const online = useOnline();
   const [denied, setDenied] = useState(false);
@@ -38,9 +38,19 @@ export function ArtworkField({
             disabled={!online}
             onPress={choose}
           />
-          <Text variant="small" tone="muted">
-            Optional. Shown in the player and on the lock screen.
-          </Text>
+          {url ? (
+            <Button
+              label="Remove artwork"
+              icon="x"
+              variant="outline"
+              size="small"
+              onPress={() => onChange(null)}
+            />
+          ) : (
+            <Text variant="small" tone="muted">
+              Optional. Shown in the player and on the lock screen.
+            </Text>
+          )}
         </View>
       </View>
       <OfflineNotice message="Artwork can be added once you are back online." />

@@ -12,8 +12,7 @@ import { Field, FormError } from "@/components/ui/field";
 import { useForm } from "@/hooks/useForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { messageOf } from "@/lib/api/apiError";
-import { uploadArtwork } from "@/lib/artwork";
-import { updateProject } from "@/lib/player/commands";
+import { saveArtwork } from "@/lib/projects/artwork";
 import { toast } from "@/stores/prompts";
 import { ArtworkField } from "./artworkField";
 
@@ -36,21 +35,17 @@ export function ProjectForm({
       genre: project?.genre ?? "",
       bpm: String(project?.bpm ?? ""),
       key: project?.key ?? "",
-      photoUri: "",
+      artwork: project?.thumbnailUrl ?? null,
     },
     async onSubmit({ title, genre, bpm, key }) {
       const id = await onSave({ title, genre, bpm, key });
-      const { photoUri } = form.values;
-      if (photoUri) {
-        await uploadArtwork(id, photoUri).then(
-          (saved) => updateProject(id, saved),
-          (error: unknown) =>
-            toast(
-              `The project is saved, but not its artwork. ${messageOf(error)}`,
-              {
-                tone: "error",
-              },
-            ),
+      const { artwork } = form.values;
+      if (artwork !== form.initialValues.artwork) {
+        await saveArtwork(id, artwork).catch((error: unknown) =>
+          toast(
+            `The project is saved, but not its artwork. ${messageOf(error)}`,
+            { tone: "error" },
+          ),
         );
       }
       allowLeaving();
@@ -62,9 +57,9 @@ export function ProjectForm({
   return (
     <View className="gap-5">
       <ArtworkField
-        url={form.values.photoUri || (project?.thumbnailUrl ?? null)}
+        url={form.values.artwork}
         title={form.values.title.trim()}
-        onChange={(uri) => void form.setFieldValue("photoUri", uri)}
+        onChange={(uri) => void form.setFieldValue("artwork", uri)}
       />
       <Field
         form={form}

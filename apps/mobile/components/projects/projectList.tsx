@@ -13,7 +13,7 @@ import { useSettled } from "@/hooks/useSettled";
 import { useOnline } from "@/lib/api/connection";
 import { itemsOf } from "@/lib/api/paging";
 import { useProjects } from "@/lib/api/projects";
-import { matchesSearch } from "@/lib/projectSearch";
+import { matchesSearch } from "@/lib/projects/search";
 import { useProjectLayout } from "@/stores/projectLayout";
 import { CARD_MARGIN, ProjectCard, ProjectRow } from "./projectCard";
 

@@ -1,43 +1,39 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { router } from "expo-router";
 
-import { CollectionList } from "@/components/collections/collectionList";
-import { IconButton } from "@/components/ui/button";
-import { Screen } from "@/components/ui/screen";
-import { Segments } from "@/components/ui/segments";
+import {
+  CollectionList,
+  openCollection,
+} from "@/components/collections/collectionList";
+import { CollectionSheet } from "@/components/collections/collectionSheet";
+import { SegmentedTab } from "@/components/ui/segmentedTab";
 import { ProjectList } from "./projectList";
 
 const VIEWS = ["Projects", "Collections"] as const;
 
 export function ProjectsScreen(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>("Projects");
+  const [isAddingCollection, setAddingCollection] = useState(false);
+  const isProjects = view === "Projects";
+  const add = (): void =>
+    isProjects ? router.push("/project/new") : setAddingCollection(true);
   return (
-    <Screen
-      tab
-      title="Projects"
-      scroll={false}
-      actions={
-        view === "Projects" && (
-          <IconButton
-            label="Add project"
-            icon="plus"
-            variant="primary"
-            className="mr-1"
-            onPress={() => router.push("/project/new")}
-          />
-        )
-      }
+    <SegmentedTab
+      views={VIEWS}
+      view={view}
+      onChange={setView}
+      add={{
+        label: isProjects ? "Add project" : "Add collection",
+        onPress: add,
+      }}
     >
-      <View className="px-4 pb-3 pt-2">
-        <Segments
-          label="Show"
-          options={VIEWS}
-          value={view}
-          onChange={setView}
+      {isProjects ? <ProjectList /> : <CollectionList onAdd={add} />}
+      {isAddingCollection && (
+        <CollectionSheet
+          onCreated={openCollection}
+          onClose={() => setAddingCollection(false)}
         />
-      </View>
-      {view === "Projects" ? <ProjectList /> : <CollectionList />}
-    </Screen>
+      )}
+    </SegmentedTab>
   );
 }

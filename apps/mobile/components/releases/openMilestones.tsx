@@ -9,7 +9,7 @@ import { QueryState } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { itemsOf } from "@/lib/api/paging";
 import { useReleases } from "@/lib/api/releases";
-import { inOrderOfUrgency } from "@/lib/releaseOrder";
+import { inOrderOfUrgency } from "@/lib/releases/order";
 import { ReleaseCard } from "./releaseCard";
 import { MILESTONE_WORDS } from "./releaseWords";
 

@@ -7,11 +7,13 @@ import {
   type Release,
 } from "@mixver/contract/releases";
 
-import { DateField, UpcField } from "@/components/catalog/catalogFields";
+import { DateField } from "@/components/catalog/dateField";
+import { UpcField } from "@/components/catalog/upcField";
 import { Button } from "@/components/ui/button";
 import { Field, FormError } from "@/components/ui/field";
 import { Sheet } from "@/components/ui/sheet";
 import { useForm } from "@/hooks/useForm";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { releaseEdits } from "@/lib/api/releases";
 import { changedFields } from "@/lib/outbox/defineEdit";
 
@@ -59,6 +61,7 @@ export function ReleaseSheet({
       onClose();
     },
   });
+  useLeaveGuard(form.dirty);
   return (
     <Sheet
       visible

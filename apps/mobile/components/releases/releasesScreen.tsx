@@ -3,13 +3,11 @@ import { View } from "react-native";
 
 import { CatalogList } from "@/components/catalog/catalogList";
 import { CatalogSheet } from "@/components/catalog/catalogSheet";
-import { IconButton } from "@/components/ui/button";
 import { PagedList } from "@/components/ui/pagedList";
-import { Screen } from "@/components/ui/screen";
-import { Segments } from "@/components/ui/segments";
+import { SegmentedTab } from "@/components/ui/segmentedTab";
 import { itemsOf } from "@/lib/api/paging";
 import { useReleases } from "@/lib/api/releases";
-import { inOrderOfUrgency } from "@/lib/releaseOrder";
+import { inOrderOfUrgency } from "@/lib/releases/order";
 import { ReleaseCard } from "./releaseCard";
 import { ReleaseSheet } from "./releaseSheet";
 
@@ -44,30 +42,17 @@ export function ReleasesScreen(): ReactElement {
   const AddSheet = isCatalog ? CatalogSheet : ReleaseSheet;
   const add = (): void => setAdding(true);
   return (
-    <Screen
-      tab
-      title="Releases"
-      scroll={false}
-      actions={
-        <IconButton
-          label={isCatalog ? "Add catalog item" : "Add release"}
-          icon="plus"
-          variant="primary"
-          className="mr-1"
-          onPress={add}
-        />
-      }
+    <SegmentedTab
+      views={VIEWS}
+      view={view}
+      onChange={setView}
+      add={{
+        label: isCatalog ? "Add catalog item" : "Add release",
+        onPress: add,
+      }}
     >
-      <View className="px-4 pb-3 pt-2">
-        <Segments
-          label="Show"
-          options={VIEWS}
-          value={view}
-          onChange={setView}
-        />
-      </View>
       {isCatalog ? <CatalogList /> : <ReleaseList onAdd={add} />}
       {isAdding && <AddSheet onClose={() => setAdding(false)} />}
-    </Screen>
+    </SegmentedTab>
   );
 }

@@ -11,20 +11,16 @@ import type {
   Project,
   ProjectPatch,
 } from "@mixver/contract/projects";
-import type { HomeSummary } from "@mixver/contract/versions";
+import type { HomeSummary, Stage } from "@mixver/contract/versions";
 
 import { newId } from "@/lib/newId";
-import {
-  including,
-  patching,
-  without,
-  type CacheEditor,
-} from "@/lib/outbox/cacheEditor";
+import { including, without, type CacheEditor } from "@/lib/outbox/cacheEditor";
 import { defineEdit } from "@/lib/outbox/defineEdit";
 import { currentUserId } from "@/stores/session";
 import { get } from "./client";
 import { homeKey } from "./home";
 import { cachedItems, NO_PAGES, pagedQuery, type Pages } from "./paging";
+import { queryClient } from "./queryClient";
 
 type ProjectDetails = Omit<ProjectPatch, "currentVersionId">;
 
@@ -34,6 +30,8 @@ export const projectKeys = {
   list: (search: string) => ["projects", "list", search],
   detail: (id: string) => ["projects", "detail", id],
 } as const;
+
+export const NO_ARTWORK = { artworkUrl: null, thumbnailUrl: null };
 
 const SEARCH_KEPT_MS = 60_000;
 /** The prefix of every key: most answers name a project, or lie within one. */
@@ -51,32 +49,45 @@ export function useProjects(
   });
 }
 
+function cachedProject(id: string): Project | undefined {
+  return (
+    queryClient.getQueryData(projectKeys.detail(id)) ??
+    cachedItems<Project>(projectKeys.lists).find((project) => project.id === id)
+  );
+}
+
 /** Opens at once, offline too, with what the list already knows. */
 export function useProject(id: string): UseQueryResult<Project> {
   return useQuery({
     queryKey: projectKeys.detail(id),
     queryFn: ({ signal }) =>
       get<Project>(`/projects/${encodeURIComponent(id)}`, { signal }),
-    initialData: () =>
-      cachedItems<Project>(projectKeys.lists).find(
-        (project) => project.id === id,
-      ),
+    initialData: () => cachedProject(id),
   });
 }
 
-/** Shows a change to a project on its own screen and in every list. */
-export function showProjectChange(
+/** Shows a change to a project on its screen, in every list and in Home's counts. */
+export function showOnProject(
   cache: CacheEditor,
   id: string,
-  changes: Partial<Project>,
+  change: (project: Project) => Partial<Project> | false,
 ): void {
-  cache.update<Project>(projectKeys.detail(id), (project) => ({
-    ...project,
-    ...changes,
-  }));
+  const before = cachedProject(id)?.currentVersion?.stage;
+  const changed = (project: Project): Project =>
+    project.id === id ? { ...project, ...change(project) } : project;
+  cache.update(projectKeys.detail(id), changed);
   cache.updateItems<Project>(projectKeys.lists, (projects) =>
-    patching(projects, id, changes),
+    projects.map(changed),
   );
+  // Counted from what really moved, so showing an edit again adds nothing.
+  const after = cachedProject(id)?.currentVersion?.stage;
+  const gain = (stage: Stage): number =>
+    Number(after === stage) - Number(before === stage);
+  cache.update<HomeSummary>(homeKey, (home) => ({
+    ...home,
+    mixing: Math.max(0, home.mixing + gain("Mix")),
+    mastered: Math.max(0, home.mastered + gain("Master")),
+  }));
 }
 
 const typedText = ({ title, genre, bpm, key }: ProjectDetails): string =>
@@ -111,8 +122,7 @@ export async function createProject(details: NewProject): Promise<string> {
     genre: details.genre ?? null,
     bpm: details.bpm ?? null,
     key: details.key ?? null,
-    artworkUrl: null,
-    thumbnailUrl: null,
+    ...NO_ARTWORK,
     currentVersionId: null,
     currentVersion: null,
     versionCount: 0,
@@ -133,7 +143,17 @@ export const editProject = defineEdit<{ id: string; changes: ProjectDetails }>(
     }),
     label: () => "Project details",
     text: ({ changes }) => typedText(changes),
-    show: ({ id, changes }, cache) => showProjectChange(cache, id, changes),
+    show: ({ id, changes }, cache) => showOnProject(cache, id, () => changes),
+    invalidates: () => EVERYTHING,
+  },
+);
+
+export const removeArtwork = defineEdit<{ id: string }>(
+  "project.removeArtwork",
+  {
+    request: ({ id }) => ({ method: "DELETE", url: `/projects/${id}/artwork` }),
+    label: () => "Removing the artwork",
+    show: ({ id }, cache) => showOnProject(cache, id, () => NO_ARTWORK),
     invalidates: () => EVERYTHING,
   },
 );
@@ -144,6 +164,7 @@ export const deleteProject = defineEdit<{ id: string; title: string }>(
     request: ({ id }) => ({ method: "DELETE", url: `/projects/${id}` }),
     label: ({ title }) => `Deleting “${title}”`,
     show({ id }, cache) {
+      showOnProject(cache, id, () => ({ currentVersion: null }));
       cache.updateItems<Project>(projectKeys.lists, (projects) =>
         without(projects, id),
       );

@@ -46,19 +46,6 @@ export function showChange(
   }));
 }
 
-export function showOnProject(
-  cache: CacheEditor,
-  projectId: string,
-  change: (project: Project) => Partial<Project> | false,
-): void {
-  const changed = (project: Project): Project =>
-    project.id === projectId ? { ...project, ...change(project) } : project;
-  cache.update(projectKeys.detail(projectId), changed);
-  cache.updateItems<Project>(projectKeys.lists, (projects) =>
-    projects.map(changed),
-  );
-}
-
 export function asCurrent(version: VersionSummary | null): Partial<Project> {
   return {
     currentVersionId: version?.id ?? null,

@@ -7,13 +7,12 @@ import {
 import { without } from "@/lib/outbox/cacheEditor";
 import { defineEdit } from "@/lib/outbox/defineEdit";
 import { cachedItems } from "./paging";
-import { showProjectChange } from "./projects";
+import { showOnProject } from "./projects";
 import {
   asCurrent,
   inHistory,
   showChange,
   showGap,
-  showOnProject,
   VERSION_VIEWS,
   type VersionRef,
   type VersionSummary,
@@ -57,7 +56,7 @@ export const setCurrentVersion = defineEdit<VersionSummary>(
     }),
     label: ({ number }) => `Making v${number} current`,
     show: (version, cache) =>
-      showProjectChange(cache, version.projectId, asCurrent(version)),
+      showOnProject(cache, version.projectId, () => asCurrent(version)),
     invalidates: () => VERSION_VIEWS,
   },
 );

@@ -10,7 +10,7 @@ interface Tick {
   label: string;
 }
 
-export interface ChartLayout {
+interface ChartLayout {
   /** SVG paths of the curve, and of the area under it. */
   line: string;
   area: string;

@@ -3,7 +3,7 @@ import type { Gap, Version } from "@mixver/contract/versions";
 import type { Upload } from "@/stores/uploads";
 
 /** Missing numbers that follow each other and are missing for one reason. */
-export interface GapRun {
+interface GapRun {
   reason: Gap["reason"];
   from: number;
   to: number;

@@ -3,10 +3,15 @@ import { VERSION_LIMITS } from "@mixver/contract/versions";
 import { SERVER_URL, standInServer } from "@/__tests__/support/standInServer";
 import { accountDataLoaded } from "@/lib/account/accountData";
 import { checkConnection } from "@/lib/api/connection";
+import { homeKey } from "@/lib/api/home";
 import { cachedItems } from "@/lib/api/paging";
-import { projectKeys } from "@/lib/api/projects";
+import { deleteProject, projectKeys } from "@/lib/api/projects";
 import { queryClient } from "@/lib/api/queryClient";
-import { deleteVersion, restoreVersion } from "@/lib/api/versionEdits";
+import {
+  deleteVersion,
+  restoreVersion,
+  setCurrentVersion,
+} from "@/lib/api/versionEdits";
 import { versionKeys } from "@/lib/api/versions";
 import { newId } from "@/lib/newId";
 import { useOutbox } from "@/stores/outbox";
@@ -102,6 +107,28 @@ test("offline, a card follows its current version's stage and no other's", async
   await changeStage(v3, "Master");
   expect(project().currentVersion.stage).toBe("Master");
   expect(patches()).toEqual([{ stage: "Released" }, { stage: "Master" }]);
+});
+
+test("offline, Home's counts follow the current version", async () => {
+  queryClient.setQueryData(homeKey, {
+    mixing: 3,
+    mastered: 1,
+    recentUploads: [],
+  });
+  const counts = () => {
+    const { mixing, mastered } = queryClient.getQueryData(homeKey);
+    return [mixing, mastered];
+  };
+  await changeStage(version(2), "Master");
+  expect(counts()).toEqual([3, 1]);
+  await changeStage(v3, "Released");
+  expect(counts()).toEqual([2, 1]);
+  await deleteVersion(v3);
+  expect(counts()).toEqual([2, 2]);
+  await setCurrentVersion(version(1));
+  expect(counts()).toEqual([3, 1]);
+  await deleteProject({ id: "song", title: "Night Drive" });
+  expect(counts()).toEqual([2, 1]);
 });
 
 test("offline, the highest ready version takes over, and keeps it after Restore", async () => {

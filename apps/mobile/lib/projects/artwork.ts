@@ -6,9 +6,11 @@ import {
 import type { Project } from "@mixver/contract/projects";
 
 import { api } from "@/lib/api/client";
+import { NO_ARTWORK, removeArtwork } from "@/lib/api/projects";
 import { refresh } from "@/lib/api/queryClient";
 import { preparePhoto, readPhoto } from "@/lib/device/photo";
 import { flushEdits } from "@/lib/outbox/accountOutbox";
+import { updateProject } from "@/lib/player/commands";
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -22,10 +24,7 @@ export async function chooseArtwork(): Promise<ArtworkChoice> {
   return { uri: await preparePhoto(photo) };
 }
 
-export async function uploadArtwork(
-  projectId: string,
-  uri: string,
-): Promise<Project> {
+async function uploadArtwork(projectId: string, uri: string): Promise<Project> {
   await flushEdits();
   const bytes = await readPhoto(uri);
   const { data } = await api.put<Project>(
@@ -38,4 +37,13 @@ export async function uploadArtwork(
   );
   void refresh([]);
   return data;
+}
+
+/** Gives the project the chosen photo, or no artwork. */
+export async function saveArtwork(
+  id: string,
+  uri: string | null,
+): Promise<void> {
+  if (uri === null) await removeArtwork({ id });
+  updateProject(id, uri === null ? NO_ARTWORK : await uploadArtwork(id, uri));
 }
