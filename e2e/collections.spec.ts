@@ -31,7 +31,8 @@ test("a collection is made and ordered offline, then played in order", async ({
   await expect(page.getByText("No collections yet")).toBeVisible();
 
   await context.setOffline(true);
-  await button(page, "New collection").click();
+  await expect(button(page, "New collection")).toBeVisible();
+  await button(page, "Add collection").click();
   await page.getByLabel("Title").fill("Tides");
   await page.getByRole("radio", { name: "EP" }).click();
   await button(page, "Create").click();

@@ -66,6 +66,8 @@ test("Compare switches at the same position, matched, clamped and looped", async
     await page.getByRole("switch", { name: "Loop a section" }).click();
     await expect(page.getByText("0:30 to 0:40")).toBeVisible();
     await slider(3).press("ArrowRight");
+    await button(page, "Twice as long").click();
+    await expect(page.getByText("0:30 to 0:50")).toBeVisible();
     await button(page, "End here").click();
     await expect(page.getByText("0:30 to 0:35")).toBeVisible();
     await slider(3).press("ArrowRight");
@@ -75,6 +77,8 @@ test("Compare switches at the same position, matched, clamped and looped", async
 
   await test.step("another version joins in place; a shorter one clamps", async () => {
     await button(page, "Change A: v2 Mix 2").click();
+    await expect(page.getByRole("dialog")).toContainText("Mix 1");
+    await expectAccessible(page);
     await page.getByRole("dialog").getByText("Mix 1").click();
     await expect(page).toHaveURL(new RegExp(`a=${short.id}`));
     await expect(page.getByRole("dialog")).toBeHidden();

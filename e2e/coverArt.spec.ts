@@ -46,6 +46,8 @@ test("acceptance check 8: after the 20th generation, Generate is disabled and th
   await expect(button(/^Preview concept/)).toHaveCount(4);
   await expectAccessible(page);
   await button("Preview concept 2").click();
+  await expect(button("Apply")).toBeVisible();
+  await expectAccessible(page);
   await button("Apply").click();
   await expect(page.getByText("Artwork applied")).toBeVisible();
   const { artworkUrl } = await account.get<Project>(`/projects/${project.id}`);

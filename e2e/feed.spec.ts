@@ -94,6 +94,8 @@ test("an artist publishes, comments, reports and deletes", async ({
   await button(page, /^Buy now/).click();
   await button(page, "Options for the post by Spammer").click();
   await button(page, "Report").click();
+  await expect(button(page, "Spam")).toBeVisible();
+  await expectAccessible(page);
   await button(page, "Spam").click();
   await expect(shown(page, "This is no longer here")).toBeVisible();
   await button(page, "Back").click();

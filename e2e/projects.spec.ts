@@ -62,9 +62,13 @@ test("a project is made with artwork, found, edited and deleted", async ({
     await expectAccessible(page);
     await button(page, "Edit project").click();
     await field(page, "Genre").fill("Synthwave");
+    await button(page, "Remove artwork").click();
     const sent = page.waitForRequest((request) => request.method() === "PATCH");
     await button(page, "Save").click();
     expect((await sent).postDataJSON()).toEqual({ genre: "Synthwave" });
+    await expect
+      .poll(() => account.get(`/projects/${project!.id}`))
+      .toMatchObject({ artworkUrl: null });
   });
 
   await account.upload(project!.id);
@@ -90,6 +94,8 @@ test("a project is made with artwork, found, edited and deleted", async ({
   const question = page.getByRole("dialog", { name: /Delete “Night Drive”/ });
   await expect(question).toContainText("destroys 1 version");
   await expect(button(question, /Export/)).toBeVisible();
+  await expect(button(question, "Delete project")).toBeEnabled();
+  await expectAccessible(page);
   await button(question, "Delete project").click();
   await expect(shown(page, "Nothing matches “Gb minor”")).toBeVisible();
   await expect
@@ -151,6 +157,7 @@ test("edits made in two tabs without the server outlast a reload, and each is se
 
   await button(first, "Review").click();
   await expect(first.getByRole("dialog")).toContainText("Words worth keeping");
+  await expectAccessible(first);
   await button(first, "Dismiss").click();
   await expect(button(second, "Review")).toBeHidden();
 });

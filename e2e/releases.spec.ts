@@ -21,7 +21,10 @@ test("acceptance check 9: three ticks show 3/6, also after a restart", async ({
   await expect(page.getByRole("alert")).toContainText(
     "1 April 2027 or 4 January 2027",
   );
-  await page.getByLabel("Target date").fill("2027-04-01");
+  await expectAccessible(page);
+  // The browser's own calendar is out of a test's reach; its input is not.
+  await page.locator("input[type=date]").fill("2027-04-01");
+  await expect(page.getByLabel("Target date")).toHaveValue("2027-04-01");
   await button(page, "Create").click();
   await expect(shown(page, "0/6")).toBeVisible();
   await expect(shown(page, "Planned")).toBeVisible();
@@ -50,6 +53,9 @@ test("acceptance check 9: three ticks show 3/6, also after a restart", async ({
   await button(page, "Edit release").click();
   await page.getByLabel("UPC").fill("0 36000 29145 2");
   await page.getByLabel("Release date").fill("2 April 2027");
+  await page.evaluate(() => history.back());
+  await expect(shown(page, "Discard your changes?")).toBeVisible();
+  await button(page, "Cancel").click();
   await button(page, "Save").click();
   await button(page, "Mark as released").click();
   await button(page, "Add to catalog").click();

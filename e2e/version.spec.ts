@@ -95,6 +95,30 @@ test("acceptance check 11: notes edited offline are saved on reconnecting", asyn
   await expect(page.getByText("Saved", { exact: true })).toBeVisible();
 });
 
+test("with no network at all the page cannot load again, but its edits wait", async ({
+  account,
+  context,
+  openApp,
+}) => {
+  const { id } = await account.upload((await account.createProject()).id);
+  const page = await openApp();
+  await button(page, /^Night Drive/).click();
+  await expect(page.getByText("Current", { exact: true })).toBeVisible();
+  await context.setOffline(true);
+  await page.getByRole("radio", { name: "Master" }).click();
+  await page.getByRole("tab", { name: "Home" }).click();
+  await expect(button(page, "Mixing: 0")).toBeVisible();
+  await expect(button(page, "Mastered: 1")).toBeVisible();
+  await expect(page.reload()).rejects.toThrow("ERR_INTERNET_DISCONNECTED");
+  await page.close();
+
+  await context.setOffline(false);
+  await (await context.newPage()).goto("/app");
+  await expect
+    .poll(() => account.get(`/versions/${id}`))
+    .toMatchObject({ stage: "Master" });
+});
+
 test("a link with ?t= plays from a cold start; the waveform scrubs", async ({
   account,
   openApp,
