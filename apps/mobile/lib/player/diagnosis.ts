@@ -2,6 +2,7 @@ import { ApiError } from "@/lib/api/apiError";
 import { api } from "@/lib/api/client";
 import { usePlayerStore } from "@/stores/playerStore";
 import { refreshTracks } from "./knownTracks";
+import { closePlayer, openPlayer } from "./nativeAudio";
 import { sourceOf } from "./sources";
 
 const PROBE_TIMEOUT_MS = 8000;
@@ -29,6 +30,23 @@ export async function diagnose(trackId: string): Promise<Diagnosis> {
     () => (readSource()?.uri === source?.uri ? "refused" : "renewed"),
     diagnosisOf,
   );
+}
+
+/** iOS's single player reports a file that fails, which its playlist does not. */
+export function failsToOpen(trackId: string): Promise<boolean> {
+  const source = sourceOf(usePlayerStore.getState().tracks[trackId]);
+  if (!source) return Promise.resolve(false);
+  const player = openPlayer(source.uri);
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<boolean>((resolve) => {
+    timer = setTimeout(() => resolve(false), PROBE_TIMEOUT_MS);
+    player.addListener("playbackStatusUpdate", ({ error, isLoaded }) => {
+      if (error || isLoaded) resolve(Boolean(error));
+    });
+  }).finally(() => {
+    clearTimeout(timer);
+    closePlayer(player);
+  });
 }
 
 function diagnosisOf(error: unknown): Diagnosis {

@@ -1,7 +1,7 @@
 import { DEVICE_NOUN } from "@/lib/device/keptFiles";
 import { currentTrack, usePlayerStore } from "@/stores/playerStore";
 import { toast } from "@/stores/prompts";
-import { diagnose, type Diagnosis } from "./diagnosis";
+import { diagnose, failsToOpen, type Diagnosis } from "./diagnosis";
 import { currentEntry, jumpTo, neighbours, type QueueEntry } from "./queue";
 import type { Condition } from "./reading";
 import { sourceOf } from "./sources";
@@ -77,11 +77,27 @@ export class Recovery implements TransportObserver {
         hold(back, first.positionSec, true);
       } else if (answer === "renewed" && entry.key === first.key) {
         load(back, first.positionSec, true);
-      } else if (answer === "refused") {
-        announceSkip(track, "could not be played");
-        if (++this.skipsInARow >= back.entries.length) pause();
+      } else {
+        void this.reportIfBroken(track, answer);
       }
     });
+  }
+
+  onPassedOver({ trackId }: QueueEntry): void {
+    const track = state().tracks[trackId]!;
+    void diagnose(trackId).then((answer) => this.reportIfBroken(track, answer));
+  }
+
+  /** The listener's own skips look the same, so the file itself is tried. */
+  private async reportIfBroken(track: Track, answer: Diagnosis): Promise<void> {
+    const isBroken =
+      answer === "served" ? await failsToOpen(track.id) : answer === "refused";
+    const { queue, phase } = state();
+    if (!isBroken || phase === "paused") return;
+    announceSkip(track, "could not be played");
+    if (phase === "buffering" && ++this.skipsInARow >= queue.entries.length) {
+      pause();
+    }
   }
 
   onAppHidden(): void {

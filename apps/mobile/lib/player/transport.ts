@@ -28,6 +28,8 @@ export interface TransportObserver {
   onCondition(condition: Condition): void;
   /** iOS left an entry that was not playing: a skip, or a silent failure. */
   onAbandoned(entry: QueueEntry, positionSec: number): void;
+  /** iOS moved past an entry without being seen on it. */
+  onPassedOver(entry: QueueEntry): void;
 }
 
 const mirror = new PlaylistMirror(observe);
@@ -168,6 +170,11 @@ function followMove(seen: MirrorState, fromSec: number, ranOut: boolean): void {
   mirror.setAhead(readWindow()?.ahead ?? []);
   if (isIos && wasStuck && !isBack && !ranOut) {
     observer?.onAbandoned(currentEntry(queue)!, fromSec);
+  }
+  if (isIos && seen.steps > 1) {
+    for (const entry of neighbours(queue, 1, seen.steps - 1)) {
+      observer?.onPassedOver(entry);
+    }
   }
   condition = seen.condition;
   last = sighting(startSec, false);

@@ -148,8 +148,7 @@ describe.each(isIos ? [true, false] : [false])(
       seekTo(59);
       await pass(45);
       expectPlaying("cinder");
-      // Once iOS has passed over it, nothing tells it from the listener's skip.
-      expect(lastToast()).toBe(passesOverFailures ? undefined : SKIPPED);
+      expect(lastToast()).toBe(SKIPPED);
     });
 
     test.each(["refused", "undecodable"])(
@@ -169,6 +168,14 @@ describe.each(isIos ? [true, false] : [false])(
       phone.refused = ["/media/"];
       await playAlbum(ALBUM);
       await pass(30);
+      expectPaused();
+    });
+
+    test("ends in a pause when no track can be decoded, even on repeat", async () => {
+      cycleRepeat();
+      phone.undecodable = ["/media/"];
+      await playAlbum(ALBUM);
+      await pass(120);
       expectPaused();
     });
 
@@ -192,6 +199,31 @@ describe.each(isIos ? [true, false] : [false])(
     });
   },
 );
+
+if (isIos) {
+  describe("a track that iOS leaves before it sounds", () => {
+    test("is reported if it failed so fast that it was never seen", async () => {
+      phone.undecodable = ["/media/basalt"];
+      await playAlbum(ALBUM);
+      await outside("seekTo", 59);
+      for (let tick = 0; tick < 4; tick++) phone.run(0.25);
+      await pass(2);
+      expectPlaying("cinder");
+      expect(lastToast()).toBe(SKIPPED);
+    });
+
+    test("is not reported if the listener skipped it", async () => {
+      await playAlbum(ALBUM);
+      phone.playlist.next();
+      await pass(0);
+      await outside("next");
+      await pass(2);
+      expectPlaying("cinder");
+      expect(lastToast()).toBeUndefined();
+      expect(phone.players).toMatchObject([{ isReleased: true, rate: 0 }]);
+    });
+  });
+}
 
 test("Data saver changes the copy at the same position, where there is one", async () => {
   version("basalt", { dataSaverUrl: null });

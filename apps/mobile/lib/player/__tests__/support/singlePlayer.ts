@@ -2,7 +2,7 @@ import { Platform } from "react-native";
 
 import { phone, SharedObject } from "./phone";
 
-/** expo-audio's AudioPlayer, as far as Compare uses it. */
+/** expo-audio's AudioPlayer, as far as the app uses it. */
 export class SinglePlayer extends SharedObject {
   currentTime = 0;
   isLoaded = false;
@@ -22,7 +22,7 @@ export class SinglePlayer extends SharedObject {
   }
 
   report(error = null) {
-    this.emit("playbackStatusUpdate", { error });
+    this.emit("playbackStatusUpdate", { error, isLoaded: this.isLoaded });
   }
 
   play() {
