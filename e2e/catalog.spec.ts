@@ -4,10 +4,6 @@ import {
   startMusicSite,
   type MusicSite,
 } from "@mixver/testkit/musicSite";
-import {
-  removeScratchFolders,
-  startServerProcess,
-} from "@mixver/testkit/serverProcess";
 
 import { expectAccessible } from "./support/accessibility";
 import { button, openTab } from "./support/controls";
@@ -22,17 +18,7 @@ const test = base.extend<object, { site: MusicSite }>({
     },
     { scope: "worker" },
   ],
-  server: [
-    async ({ site }, provide) => {
-      const server = await startServerProcess({
-        env: { PROFILE_ALLOW_HOSTS: site.host },
-      });
-      await provide(server);
-      await server.stop();
-      removeScratchFolders();
-    },
-    { scope: "worker" },
-  ],
+  settings: ({ site }, provide) => provide({ PROFILE_ALLOW_HOSTS: site.host }),
 });
 
 test("acceptance check 12: a UPC of 11 digits is rejected", async ({

@@ -9,6 +9,8 @@ import {
 } from "@mixver/testkit/serverProcess";
 
 interface Fixtures {
+  settings: Record<string, string>;
+  server: ServerProcess;
   /** A new account's API client. */
   account: Account;
   /** Opens a path of the app, such as `/project/ID`, signed in as `account`. */
@@ -16,16 +18,15 @@ interface Fixtures {
   quietPage: void;
 }
 
-export const test = base.extend<Fixtures, { server: ServerProcess }>({
-  server: [
-    async ({ browserName: _browserName }, provide) => {
-      const server = await startServerProcess();
-      await provide(server);
-      await server.stop();
-      removeScratchFolders();
-    },
-    { scope: "worker" },
-  ],
+export const test = base.extend<Fixtures>({
+  settings: {},
+  // One for each test, so that none waits behind another's background jobs.
+  server: async ({ settings }, provide) => {
+    const server = await startServerProcess({ env: settings });
+    await provide(server);
+    await server.stop();
+    removeScratchFolders();
+  },
   baseURL: ({ server }, provide) => provide(server.url),
   account: async ({ server }, provide) => provide(await signUp(server.url)),
   openApp: async ({ page, account }, provide) => {
