@@ -73,12 +73,12 @@ function describeFiles(path) {
 }
 
 /**
- * Takes a step unless its stamp shows that its inputs are as they were.
+ * Takes a step unless a saved fingerprint shows that its inputs are as they were.
  * @param {{ name: string, inputs: string[], outputs?: string[], take: () => void }} step
  */
 function whenChanged({ name, inputs, outputs = [], take }) {
-  const stampFile = join(CHECKOUT, "node_modules", `.mixver-${name}`);
-  const stamp = () =>
+  const recordFile = join(CHECKOUT, "node_modules", `.mixver-${name}`);
+  const fingerprint = () =>
     createHash("sha256")
       .update(process.versions.modules)
       .update(
@@ -88,12 +88,12 @@ function whenChanged({ name, inputs, outputs = [], take }) {
       )
       .digest("hex");
   const current =
-    existsSync(stampFile) &&
-    readFileSync(stampFile, "utf8") === stamp() &&
+    existsSync(recordFile) &&
+    readFileSync(recordFile, "utf8") === fingerprint() &&
     outputs.every((output) => existsSync(join(CHECKOUT, output)));
   if (current) return;
   take();
-  writeFileSync(stampFile, stamp());
+  writeFileSync(recordFile, fingerprint());
 }
 
 export function install() {
