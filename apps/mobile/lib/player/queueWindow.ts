@@ -9,6 +9,9 @@ import { currentEntry, neighbours, type Queue, type QueueEntry } from "./queue";
  */
 export const WINDOW_REACH = Platform.OS === "web" ? 3 : 20;
 
+/** The web playlist discards and refetches its preloaded track on every edit. */
+const AHEAD_AT_MOST = Platform.OS === "web" ? 1 : WINDOW_REACH;
+
 export interface Source {
   uri: string;
   copy: Copy;
@@ -44,6 +47,8 @@ export function queueWindow(
     // later reordering could not add one without restarting the track.
     behind: behind.length > 0 ? behind.reverse() : [current],
     current,
-    ahead: neighbours(queue, 1, WINDOW_REACH).flatMap(slotsOf),
+    ahead: neighbours(queue, 1, WINDOW_REACH)
+      .flatMap(slotsOf)
+      .slice(0, AHEAD_AT_MOST),
   };
 }
