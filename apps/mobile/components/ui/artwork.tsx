@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
@@ -6,6 +6,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { hslToHex, palette } from "@mixver/theme/colors";
 
 import { mediaUrl } from "@/lib/api/client";
+import { useOnline } from "@/lib/api/connection";
 import { mergeClasses } from "@/lib/mergeClasses";
 
 const BARS = 7;
@@ -55,6 +56,10 @@ export function Artwork({
   size?: number;
   className?: string;
 }): ReactElement {
+  // A picture that failed is tried again once the connection has changed.
+  const attempt = `${url} ${useOnline()}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+  if (failedAttempt && failedAttempt !== attempt) setFailedAttempt(undefined);
   return (
     <View
       aria-hidden
@@ -64,12 +69,13 @@ export function Artwork({
       )}
       style={{ width: size ?? "100%" }}
     >
-      {url ? (
+      {url && !failedAttempt ? (
         <Image
           source={{ uri: mediaUrl(url) }}
           recyclingKey={url}
           accessibilityLabel=""
           contentFit="cover"
+          onError={() => setFailedAttempt(attempt)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { router, type Href } from "expo-router";
 
 import { IconButton } from "./button";
@@ -61,6 +61,8 @@ export function Screen({
       </View>
       {scroll ? (
         <ScrollView
+          // A screen with no control in it must still scroll by keyboard.
+          tabIndex={Platform.OS === "web" ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
           contentContainerClassName="gap-6 px-4 pb-8 pt-2"

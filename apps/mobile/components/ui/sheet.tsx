@@ -91,7 +91,11 @@ function OpenSheet({
           pointerEvents="box-none"
           className="w-full max-w-column flex-1 self-center"
         >
-          <View pointerEvents="box-none" className="flex-1">
+          {/* A browser would scroll the library's frame to a field focused mid-slide. */}
+          <View
+            pointerEvents="box-none"
+            className="flex-1 web:[&>div]:!overflow-clip"
+          >
             <BottomSheet
               accessible={false}
               accessibilityRole="none"
