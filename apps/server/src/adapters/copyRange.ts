@@ -1,11 +1,14 @@
 import type { FileHandle } from "node:fs/promises";
 import type { Writable } from "node:stream";
+import pLimit from "p-limit";
 
 import type { ByteRange } from "./mediaStore";
 
 const CHUNK_BYTES = 512 * 1024;
 const MAX_SPARE_BUFFERS = 32;
 const spareBuffers: Buffer[] = [];
+// Else a crowd's chunks all land in one turn of the event loop, and the API waits.
+const inTurn = pLimit(16);
 
 /**
  * Writes part of a file to `destination` and ends it, or stops when that
@@ -23,7 +26,9 @@ export async function copyRange(
 
   for (let position = start; position <= end;) {
     const length = Math.min(CHUNK_BYTES, end + 1 - position);
-    const { bytesRead } = await file.read(buffer, 0, length, position);
+    const { bytesRead } = await inTurn(() =>
+      file.read(buffer, 0, length, position),
+    );
     if (bytesRead === 0) throw new Error("The file is shorter than it was");
     if (destination.destroyed) return;
     position += bytesRead;

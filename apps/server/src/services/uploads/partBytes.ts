@@ -78,7 +78,8 @@ async function ontoDisk(
   size: number,
   path: string,
 ): Promise<PartBytes> {
-  const options = { highWaterMark: 256 * 1024 };
+  // Small, as dozens of these can share one turn of the event loop.
+  const options = { highWaterMark: 64 * 1024 };
   await pipeExactly(body, size, createWriteStream(path, options));
   async function* read(): AsyncIterable<Uint8Array> {
     yield* createReadStream(path, options);
