@@ -51,9 +51,10 @@ if (chosen.length === 0) {
 }
 
 console.log(`Running ${chosen.length} suites.`);
-const oneCoreEach = pLimit(availableParallelism());
+// One more than the cores, since many suites wait on real audio and servers.
+const inTurn = pLimit(availableParallelism() + 1);
 const outcomes = await Promise.all(
-  chosen.map((suite) => oneCoreEach(runAndReport, suite)),
+  chosen.map((suite) => inTurn(runAndReport, suite)),
 );
 removeScratchFolders();
 
