@@ -32,8 +32,17 @@ export async function diagnose(trackId: string): Promise<Diagnosis> {
   );
 }
 
-/** iOS's single player reports a file that fails, which its playlist does not. */
-export function failsToOpen(trackId: string): Promise<boolean> {
+/** Also tries the file itself, and counts one that will not open as refused. */
+export async function examine(trackId: string): Promise<Diagnosis> {
+  const answer = await diagnose(trackId);
+  if (answer !== "served" || !(await failsToOpen(trackId))) return answer;
+  // The network may have gone in between.
+  const second = await diagnose(trackId);
+  return second === "served" ? "refused" : second;
+}
+
+/** In a player of its own: iOS's playlist reports no error, and Android's dies of one. */
+function failsToOpen(trackId: string): Promise<boolean> {
   const source = sourceOf(usePlayerStore.getState().tracks[trackId]);
   if (!source) return Promise.resolve(false);
   const player = openPlayer(source.uri);

@@ -57,9 +57,9 @@ function announce(): void {
 /** Changes to another copy at once if `mustLeave`, and else from the next track. */
 function followSources(mustLeave: boolean): void {
   transport.observe();
-  const { queue, phase, copy } = state();
+  const { queue, copy } = state();
   if (mustLeave && copy && copy !== sourceOf(currentTrack())?.copy) {
-    transport.load(queue, transport.readPosition(), phase !== "paused");
+    transport.carryOn(queue, transport.readPosition());
   } else {
     transport.editQueue((same) => same);
   }
@@ -79,11 +79,10 @@ function openAccount(account: string): () => void {
   let isOpen = true;
   const foreground = AppState.addEventListener("change", (status) => {
     if (status === "active") catchUp();
-    else recovery.onAppHidden();
   });
   const stops = [
     () => foreground?.remove(),
-    watchOnline((online) => online && catchUp()),
+    watchOnline((online) => (online ? catchUp() : recovery.checkNow())),
     usePlaybackSettings.subscribe(() => followSources(true)),
     useKeptFiles.subscribe(({ uris }, before) => {
       if (uris !== before.uris) followSources(state().copy === "kept");

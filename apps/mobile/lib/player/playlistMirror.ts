@@ -8,6 +8,7 @@ import {
   type AudioMetadata,
   type AudioPlaylist,
 } from "./nativeAudio";
+import { PlaylistPosition } from "./playlistPosition";
 import type { QueueWindow, Slot } from "./queueWindow";
 import type { Condition } from "./reading";
 
@@ -45,8 +46,9 @@ export class PlaylistMirror {
   private failed = false;
   private editing = false;
   private shown: string | null = null;
-  private seek: { toSec: number; sent: boolean } | null = null;
-  private volume = 1;
+  private isPauseHidden = false;
+  private wasSounding = false;
+  readonly position = new PlaylistPosition(() => this.native);
 
   constructor(private readonly onStatus: (didFinish: boolean) => void) {}
 
@@ -56,6 +58,20 @@ export class PlaylistMirror {
 
   get isLoaded(): boolean {
     return this.slots.length > 0;
+  }
+
+  /** While a phone waits for data, it obeys a pause but does not report it. */
+  get mayHidePause(): boolean {
+    return Platform.OS !== "web" && (this.isPauseHidden || !this.isLoaded);
+  }
+
+  /** Whether a track sounded right up to the error, with no wait to hide a pause. */
+  get diedSounding(): boolean {
+    return this.wasSounding && !this.isParked;
+  }
+
+  private get isParked(): boolean {
+    return this.slots[this.index]?.copy === null;
   }
 
   /** Starts the window's current slot afresh, paused. */
@@ -78,8 +94,24 @@ export class PlaylistMirror {
     });
     this.slots = slots;
     this.index = behind.length;
-    this.wantsToPlay = this.failed = false;
-    this.seek = null;
+    this.wantsToPlay = this.wasSounding = this.failed = false;
+    this.position.restart();
+  }
+
+  /**
+   * Moves on to the window's current slot without a pause or a play, so that the
+   * playlist keeps its own wish. On iOS only `next` does that.
+   */
+  moveOn({ current, ahead }: QueueWindow): void {
+    this.edit(() => {
+      this.native?.add({ uri: current.uri });
+      for (let at = this.index; at < this.slots.length; at++) {
+        this.native?.next();
+      }
+    });
+    this.index = this.slots.push(current) - 1;
+    this.position.restart();
+    this.setAhead(ahead);
   }
 
   /** Replaces what differs after the current slot, which plays on. */
@@ -104,25 +136,24 @@ export class PlaylistMirror {
    */
   look(): MirrorState | null {
     if (!this.native || !this.isLoaded) return null;
-    const { index, positionSec, condition, playing } = readPlaylist(
-      this.native,
-    );
+    const reading = readPlaylist(this.native);
+    const { index, condition, playing } = reading;
     const steps = index - this.index;
     this.index = index;
     this.wantsToPlay = playing ?? this.wantsToPlay;
+    this.isPauseHidden = playing === null;
     if (condition === "ready") {
       this.failed = false;
       this.retired.splice(0).forEach(closePlaylist);
     }
-    const seekingToSec = this.seek?.toSec;
-    if (steps !== 0) this.endSeek();
-    else if (condition !== "opening") this.sendSeek();
+    if (steps !== 0) this.position.restart();
+    const isParked = this.isParked && condition !== "stopped";
     return {
       slot: this.slots[index]!,
       steps,
       atHead: index === 0,
-      positionSec: (steps === 0 ? seekingToSec : undefined) ?? positionSec,
-      condition: this.failed ? "failed" : condition,
+      positionSec: this.position.follow(reading, this.isParked),
+      condition: this.failed ? "failed" : isParked ? "parked" : condition,
       wantsToPlay: this.wantsToPlay && (this.failed || condition !== "stopped"),
     };
   }
@@ -144,23 +175,11 @@ export class PlaylistMirror {
     return true;
   }
 
-  seekTo(toSec: number): void {
-    this.seek = { toSec, sent: false };
-    // AVPlayer can seek only in a loaded item. It stays silent until then.
-    if (Platform.OS === "ios" && !this.native?.isLoaded) this.applyVolume(0);
-    else this.sendSeek();
-  }
-
   /** "Repeat all" needs no native loop: the window already goes round. */
   setRepeatOne(isOn: boolean): void {
     this.edit(() => {
       if (this.native) this.native.loop = isOn ? "single" : "none";
     });
-  }
-
-  setVolume(volume: number): void {
-    this.volume = volume;
-    if (this.seek?.sent !== false) this.applyVolume(volume);
   }
 
   /** Takes the lock screen once for each native playlist, then only updates. */
@@ -185,7 +204,8 @@ export class PlaylistMirror {
 
   close(): void {
     if (this.native) this.retired.push(this.native);
-    this.native = this.seek = null;
+    this.native = null;
+    this.position.restart();
     this.slots = [];
     this.retired.splice(0).forEach(closePlaylist);
   }
@@ -195,6 +215,8 @@ export class PlaylistMirror {
     this.shown = null;
     playlist.addListener("playlistStatusUpdate", (status) => {
       if (playlist !== this.native || this.editing) return;
+      if (status.isBuffering) this.wasSounding = false;
+      else if (status.isLoaded) this.wasSounding = status.playing;
       // Only Android reports an error, in a field that the types leave out.
       if ("error" in status && this.isStopped()) this.failed = true;
       // Android also calls a playlist finished when a load empties it.
@@ -215,23 +237,5 @@ export class PlaylistMirror {
     } finally {
       this.editing = false;
     }
-  }
-
-  private sendSeek(): void {
-    const { seek, native } = this;
-    if (!seek || seek.sent || !native) return;
-    seek.sent = true;
-    void native.seekTo(seek.toSec).finally(() => {
-      if (this.seek === seek) this.endSeek();
-    });
-  }
-
-  private endSeek(): void {
-    this.seek = null;
-    this.applyVolume(this.volume);
-  }
-
-  private applyVolume(volume: number): void {
-    if (this.native) this.native.volume = volume;
   }
 }

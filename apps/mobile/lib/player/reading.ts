@@ -3,6 +3,8 @@ export type Condition =
   | "opening"
   | "buffering"
   | "ready"
+  /** Silence stands in for the track, until the track can be loaded. */
+  | "parked"
   /** The system or an error stopped it, and only a new load revives it. */
   | "stopped"
   | "failed";

@@ -1,20 +1,21 @@
-import { DEVICE_NOUN } from "@/lib/device/keptFiles";
+import { Platform } from "react-native";
+
 import { currentTrack, usePlayerStore } from "@/stores/playerStore";
 import { toast } from "@/stores/prompts";
-import { diagnose, failsToOpen, type Diagnosis } from "./diagnosis";
-import { currentEntry, jumpTo, neighbours, type QueueEntry } from "./queue";
+import { diagnose, examine, type Diagnosis } from "./diagnosis";
+import { currentEntry, jumpTo, type QueueEntry } from "./queue";
 import type { Condition } from "./reading";
-import { sourceOf } from "./sources";
-import { numberedTitle, type Track } from "./track";
+import { Skipper } from "./skipper";
 import {
-  hold,
+  carryOn,
   load,
+  mayHidePause,
   observe,
+  park,
   pause,
   readPosition,
   type TransportObserver,
 } from "./transport";
-import { beginWait, mayHidePause, type Wait } from "./wait";
 
 const CHECK_EVERY_MS = 3000;
 /** After this long, music that started by itself would startle. */
@@ -22,26 +23,39 @@ export const WAIT_AT_MOST_MS = 3 * 60_000;
 const SAME_PLACE_SEC = 2;
 
 /** How many checks a track gets, with the server up, before a new load. */
-const PATIENCE = { failed: 0, afterOutage: 1, opening: 5, buffering: 10 };
+const PATIENCE = { unloaded: 0, afterOutage: 1, opening: 5, buffering: 10 };
+
+/** One stretch of waiting for one entry. */
+interface Wait {
+  key: number;
+  sinceMs: number;
+  checks: number;
+  /** The track's own condition, when it was last loaded. */
+  trouble?: Condition;
+  /** Whether the server was out of reach since the last load. */
+  sawOutage?: boolean;
+  isChecking?: boolean;
+  dueAtMs: number;
+  timer?: ReturnType<typeof setTimeout>;
+}
+
+interface Place {
+  key: number;
+  positionSec: number;
+}
 
 const state = usePlayerStore.getState;
-
-function announceSkip(track: Track, reason: string): void {
-  toast(`${numberedTitle(track)} ${reason}, so it was skipped.`, {
-    tone: "error",
-  });
-}
 
 /**
  * Tells a lost network, which is waited out, from a track that cannot load,
  * which is skipped. iOS reports neither, so the server itself is asked.
  */
 export class Recovery implements TransportObserver {
+  private readonly skipper = new Skipper();
   private condition: Condition = "stopped";
   private wait: Wait | null = null;
-  private retried: { key: number; positionSec: number } | null = null;
-  private skipsInARow = 0;
-  private abandoned: { key: number; positionSec: number } | null = null;
+  private retried: Place | null = null;
+  private abandoned: Place | null = null;
 
   onCondition(condition: Condition): void {
     const hasJustFailed = condition === "failed" && this.condition !== "failed";
@@ -51,75 +65,73 @@ export class Recovery implements TransportObserver {
       // Android can look stopped for a moment before it reports its error.
       if (condition === "stopped") return this.endWait();
       if (state().phase === "paused") this.retried = null;
-      this.skipsInARow = 0;
-      this.abandoned = null;
+      this.skipper.reset();
+      // iOS passes over what it cannot load while paused, too.
+      if (condition !== "opening") this.abandoned = null;
       return this.endWait();
     }
-    const isNew = this.wait?.key !== key;
-    if (isNew) {
-      this.endWait();
-      this.wait = beginWait(key);
-      this.checkLater(this.wait);
-    }
-    // At once, because Android runs no timers in the background.
-    if (condition === "failed" && (isNew || hasJustFailed)) this.checkNow();
+    const wait = this.wait?.key === key ? this.wait : this.beginWait(key);
+    if (condition !== "parked") wait.trouble = condition;
+    if (condition === "failed" && mayHidePause()) return this.replaceDead();
+    if (condition === "parked" && mayHidePause()) return;
+    // Android runs no timers in the background, so reports serve as its clock.
+    if (hasJustFailed || Date.now() >= wait.dueAtMs) this.checkNow();
   }
 
   /** AVQueuePlayer passes silently over every item that fails to load. */
   onAbandoned(entry: QueueEntry, positionSec: number): void {
     const first = (this.abandoned ??= { key: entry.key, positionSec });
     const track = state().tracks[entry.trackId]!;
-    void diagnose(track.id).then((answer) => {
+    // The listener's own skips look the same, so the file itself is tried.
+    void examine(track.id).then((answer) => {
+      observe();
+      if (!state().queue.entries.some(({ key }) => key === first.key)) return;
       const back = jumpTo(state().queue, first.key);
-      if (state().phase === "paused") return;
       if (answer === "unreachable" && this.abandoned === first) {
         this.abandoned = null;
-        hold(back, first.positionSec, true);
+        park(back, first.positionSec);
       } else if (answer === "renewed" && entry.key === first.key) {
-        load(back, first.positionSec, true);
-      } else {
-        void this.reportIfBroken(track, answer);
+        carryOn(back, first.positionSec);
+      } else if (answer === "refused") {
+        this.skipper.reportPassedOver(track);
       }
     });
-  }
-
-  onPassedOver({ trackId }: QueueEntry): void {
-    const track = state().tracks[trackId]!;
-    void diagnose(trackId).then((answer) => this.reportIfBroken(track, answer));
-  }
-
-  /** The listener's own skips look the same, so the file itself is tried. */
-  private async reportIfBroken(track: Track, answer: Diagnosis): Promise<void> {
-    const isBroken =
-      answer === "served" ? await failsToOpen(track.id) : answer === "refused";
-    const { queue, phase } = state();
-    if (!isBroken || phase === "paused") return;
-    announceSkip(track, "could not be played");
-    if (phase === "buffering" && ++this.skipsInARow >= queue.entries.length) {
-      pause();
-    }
-  }
-
-  onAppHidden(): void {
-    if (this.wait) this.wait.wasUnwatched = true;
   }
 
   checkNow(): void {
     const { wait } = this;
     if (!wait || wait.isChecking) return;
-    clearTimeout(wait.timer);
     wait.isChecking = true;
-    void diagnose(currentTrack()!.id).then((answer) => {
+    const isSuspect = this.condition === "parked" && wait.trouble;
+    const ask = isSuspect && !wait.sawOutage ? examine : diagnose;
+    void ask(currentTrack()!.id).then((answer) => {
       // The playlist may have recovered, or been paused, with no event.
       observe();
       wait.isChecking = false;
       if (this.wait !== wait) return;
-      this.checkLater(wait);
+      this.checkIn(wait, CHECK_EVERY_MS);
       this.respond(wait, answer);
     });
   }
 
-  private checkLater(wait: Wait): void {
+  private beginWait(key: number): Wait {
+    this.endWait();
+    const wait = (this.wait = {
+      key,
+      sinceMs: Date.now(),
+      dueAtMs: 0,
+      checks: 0,
+    });
+    // A phone has to be parked before its own player gives up.
+    const isUrgent = Platform.OS !== "web" || this.condition === "failed";
+    this.checkIn(wait, isUrgent ? 0 : CHECK_EVERY_MS);
+    return wait;
+  }
+
+  /** A check that is due is made at the next report, or else by the timer. */
+  private checkIn(wait: Wait, delayMs: number): void {
+    clearTimeout(wait.timer);
+    wait.dueAtMs = Date.now() + delayMs;
     wait.timer = setTimeout(() => this.checkNow(), CHECK_EVERY_MS);
   }
 
@@ -131,66 +143,58 @@ export class Recovery implements TransportObserver {
   private respond(wait: Wait, answer: Diagnosis): void {
     if (Date.now() - wait.sinceMs > WAIT_AT_MOST_MS) {
       pause();
-      toast("The connection was gone for a while, so playback is paused.");
-    } else if (answer === "unreachable") {
-      wait.sawOutage = true;
-      wait.checks = 0;
-      this.retried = null;
-      if (readPosition() === 0) this.skipToKept();
-    } else if (answer !== "served" || wait.checks++ >= this.patience(wait)) {
-      if (mayHidePause(wait, this.condition)) return this.standBy();
-      wait.checks = 0;
-      wait.sawOutage = false;
-      wait.loadedAtMs = Date.now();
-      this.retryOrSkip(wait.key, answer);
+      return toast(
+        "The connection was gone for a while, so playback is paused.",
+      );
     }
-  }
-
-  /** Loads the same place, ready for Play from the app or the lock screen. */
-  private standBy(): void {
-    load(state().queue, readPosition(), false);
-    toast("The connection is back. Press Play to go on.");
+    if (answer === "served" && wait.checks++ < this.patience(wait)) return;
+    wait.checks = 0;
+    wait.sawOutage ||= answer === "unreachable";
+    if (answer === "unreachable" || answer === "renewed") this.retried = null;
+    if (mayHidePause()) {
+      // Asked again as soon as the silence shows whether it was paused.
+      this.checkIn(wait, 0);
+      if (this.condition !== "parked") park(state().queue, readPosition());
+    } else if (answer !== "unreachable") {
+      this.retryOrSkip(wait, answer);
+    } else if (readPosition() === 0) {
+      this.skipper.skipToKept();
+    }
   }
 
   private patience(wait: Wait): number {
-    if (this.condition === "failed") return PATIENCE.failed;
-    // The native player knows whether it was paused, so it gets time to resume.
-    if (mayHidePause(wait, this.condition)) return PATIENCE.buffering;
+    const { condition } = this;
+    if (condition === "failed" || condition === "parked") {
+      return PATIENCE.unloaded;
+    }
     if (wait.sawOutage) return PATIENCE.afterOutage;
-    return this.condition === "opening" ? PATIENCE.opening : PATIENCE.buffering;
+    return condition === "opening" ? PATIENCE.opening : PATIENCE.buffering;
   }
 
-  private retryOrSkip(key: number, answer: Diagnosis): void {
+  private retryOrSkip(wait: Wait, answer: Diagnosis): void {
     const positionSec = readPosition();
     const failedHereBefore =
-      this.retried?.key === key &&
+      this.retried?.key === wait.key &&
       Math.abs(this.retried.positionSec - positionSec) < SAME_PLACE_SEC;
-    const isMerelySlow = answer === "served" && this.condition === "buffering";
-    if (failedHereBefore && !isMerelySlow && answer !== "renewed")
-      return this.skip();
-    this.retried = { key, positionSec };
+    const isMerelySlow = answer === "served" && wait.trouble === "buffering";
+    const isHopeless = answer === "refused" && this.condition === "parked";
+    if (isHopeless || (failedHereBefore && !isMerelySlow)) {
+      return this.skipper.skip();
+    }
+    this.retried = { key: wait.key, positionSec };
+    wait.sawOutage = false;
     load(state().queue, positionSec, true);
   }
 
-  private skip(): void {
-    const { queue } = state();
-    const [next] = neighbours(queue, 1, 1);
-    announceSkip(currentTrack()!, "could not be played");
-    if (next && ++this.skipsInARow < queue.entries.length) {
-      load(jumpTo(queue, next.key), 0, true);
-    } else {
-      hold(queue, 0, false);
-    }
-  }
-
-  /** Offline, a track that has not begun gives way to one that is kept. */
-  private skipToKept(): void {
-    const { queue } = state();
-    const kept = neighbours(queue, 1, queue.entries.length).find(
-      (entry) => sourceOf(state().tracks[entry.trackId])?.copy === "kept",
-    );
-    if (!kept) return;
-    announceSkip(currentTrack()!, `is not on this ${DEVICE_NOUN}`);
-    load(jumpTo(queue, kept.key), 0, true);
+  /** Android's playlist is dead after an error, and deaf to a pause. */
+  private replaceDead(): void {
+    const track = currentTrack()!;
+    park(state().queue, readPosition());
+    if (state().phase !== "paused") return;
+    void examine(track.id).then((answer) => {
+      if (state().phase !== "paused" || currentTrack()?.id !== track.id) return;
+      if (answer === "refused") this.skipper.skip();
+      else toast("Playback was cut off. Press Play to go on.");
+    });
   }
 }

@@ -1,8 +1,13 @@
 import { mediaUrl } from "@/lib/api/client";
 import { useKeptFiles } from "@/stores/keptStore";
 import { usePlaybackSettings } from "@/stores/playbackSettings";
-import type { Source } from "./queueWindow";
+import type { Copy } from "@/stores/playerStore";
 import type { Track } from "./track";
+
+interface Source {
+  uri: string;
+  copy: Copy;
+}
 
 /** The copy to play: the kept one, else a stream. Null if none is known yet. */
 export function sourceOf(track: Track | undefined): Source | null {

@@ -16,9 +16,8 @@ import {
   type Queue,
   type QueueEntry,
 } from "./queue";
-import { queueWindow, type QueueWindow } from "./queueWindow";
+import { silentWindow, slotsAhead, trackWindow } from "./queueWindow";
 import type { Condition } from "./reading";
-import { sourceOf } from "./sources";
 
 /** After this long, Previous restarts the track. ExoPlayer's rule is the same. */
 export const RESTART_AFTER_SEC = 3;
@@ -26,10 +25,8 @@ export const RESTART_AFTER_SEC = 3;
 export interface TransportObserver {
   /** The current entry's condition, each time it is looked at. */
   onCondition(condition: Condition): void;
-  /** iOS left an entry that was not playing: a skip, or a silent failure. */
+  /** iOS left an entry that was not heard: a skip, or a silent failure. */
   onAbandoned(entry: QueueEntry, positionSec: number): void;
-  /** iOS moved past an entry without being seen on it. */
-  onPassedOver(entry: QueueEntry): void;
 }
 
 const mirror = new PlaylistMirror(observe);
@@ -39,8 +36,6 @@ let condition: Condition = "stopped";
 
 const state = usePlayerStore.getState;
 const wantsToPlay = (): boolean => state().phase !== "paused";
-const readWindow = (queue = state().queue): QueueWindow | null =>
-  queueWindow(queue, (trackId) => sourceOf(state().tracks[trackId]));
 
 export function observeTransport(next: TransportObserver): void {
   observer = next;
@@ -48,6 +43,10 @@ export function observeTransport(next: TransportObserver): void {
 
 export function nativePlaylist(): AudioPlaylist | null {
   return mirror.playlist;
+}
+
+export function mayHidePause(): boolean {
+  return mirror.mayHidePause;
 }
 
 export function readPosition(): number {
@@ -87,17 +86,42 @@ export function hold(queue: Queue, positionSec: number, play: boolean): void {
   publish({ positionSec, condition: "failed", wantsToPlay: play }, null);
 }
 
-/** Loads the queue's current entry afresh. */
+/** Loads the queue's current entry afresh, as the listener asked. */
 export function load(queue: Queue, positionSec: number, play: boolean): void {
-  const upcoming = readWindow(queue);
-  if (!upcoming || (!play && !mirror.playlist)) {
+  const upcoming =
+    (play || mirror.playlist) && (trackWindow(queue) ?? silentWindow(queue));
+  if (!upcoming) {
     return hold(queue, positionSec, play && queue.entries.length > 0);
   }
   mirror.load(upcoming);
+  begin(queue, positionSec, play);
+}
+
+/** Goes to a place in the queue unasked, and so never undoes a pause. */
+export function carryOn(queue: Queue, positionSec: number): void {
+  if (wantsToPlay() && mayHidePause()) park(queue, positionSec);
+  else load(queue, positionSec, wantsToPlay());
+}
+
+/**
+ * Makes a phone wait on silence in place of the track. A playlist that plays
+ * reports its pauses, gives Android a clock, and keeps iOS from suspending the app.
+ */
+export function park(queue: Queue, positionSec: number): void {
+  const silent = silentWindow(queue);
+  if (!silent) return hold(queue, positionSec, false);
+  const isDead = condition === "failed";
+  const play = isDead && mirror.diedSounding;
+  if (isDead) mirror.load(silent);
+  else mirror.moveOn(silent);
+  begin(queue, positionSec, play);
+}
+
+function begin(queue: Queue, positionSec: number, play: boolean): void {
   usePlayerStore.setState({ queue });
   mirror.setRepeatOne(queue.repeat === "one");
-  mirror.setVolume(queueVolume(state()));
-  if (positionSec > 0) mirror.seekTo(positionSec);
+  mirror.position.setVolume(queueVolume(state()));
+  if (positionSec > 0) mirror.position.seekTo(positionSec);
   // Android grants audio focus in the background only to the lock screen's owner.
   updateLockScreen();
   if (play) mirror.play();
@@ -156,24 +180,26 @@ function followMove(seen: MirrorState, fromSec: number, ranOut: boolean): void {
   // The slots behind may date from before a reordering, so the queue decides.
   const to = isBack ? stepBack(-seen.steps) : jumpTo(queue, seen.slot.key);
   const wasStuck = wantsToPlay() && condition !== "ready";
-  if (isBack && (seen.atHead || seen.slot.key !== currentEntry(to)?.key)) {
+  const wasUnloaded = condition === "opening" || condition === "buffering";
+  const isStale = seen.slot.key !== currentEntry(to)?.key || !seen.slot.copy;
+  if (isBack && (seen.atHead || isStale)) {
     return skipTo(to, fromSec, seen.wantsToPlay || wasStuck);
   }
   const startSec =
     ranOut && !isBack ? 0 : positionAfterSkip(state(), to, fromSec);
   usePlayerStore.setState({ queue: to });
-  mirror.setVolume(queueVolume(state()));
-  if (startSec > 0) mirror.seekTo(startSec);
+  mirror.position.setVolume(queueVolume(state()));
+  if (startSec > 0) mirror.position.seekTo(startSec);
   // These moves stop a playlist that was waiting for data.
   const isIos = Platform.OS === "ios";
   if (wasStuck && (isIos ? isBack : condition === "failed")) mirror.play();
-  mirror.setAhead(readWindow()?.ahead ?? []);
-  if (isIos && wasStuck && !isBack && !ranOut) {
+  mirror.setAhead(slotsAhead(state().queue));
+  if (isIos && wasUnloaded && !isBack && !ranOut) {
     observer?.onAbandoned(currentEntry(queue)!, fromSec);
   }
   if (isIos && seen.steps > 1) {
     for (const entry of neighbours(queue, 1, seen.steps - 1)) {
-      observer?.onPassedOver(entry);
+      observer?.onAbandoned(entry, startSec);
     }
   }
   condition = seen.condition;
@@ -195,19 +221,19 @@ export function editQueue(edit: (queue: Queue) => Queue): void {
   if (currentEntry(queue)?.key !== currentEntry(before)?.key) {
     const nextKeys = neighbours(before, 1, before.entries.length);
     const goesOn = nextKeys.some(({ key }) => key === currentEntry(queue)?.key);
-    return load(queue, 0, wantsToPlay() && goesOn);
+    return goesOn ? carryOn(queue, 0) : load(queue, 0, false);
   }
   usePlayerStore.setState({ queue });
   if (mirror.isLoaded) {
     mirror.setRepeatOne(queue.repeat === "one");
-    mirror.setVolume(queueVolume(state()));
-    mirror.setAhead(readWindow()?.ahead ?? []);
+    mirror.position.setVolume(queueVolume(state()));
+    mirror.setAhead(slotsAhead(state().queue));
   }
 }
 
 export function play(): void {
   observe();
-  if (condition === "stopped" || condition === "failed") {
+  if (["stopped", "failed", "parked"].includes(condition)) {
     return load(state().queue, readPosition(), true);
   }
   mirror.play();
@@ -222,7 +248,7 @@ export function pause(): void {
 
 export function seek(positionSec: number): void {
   observe();
-  if (mirror.isLoaded) mirror.seekTo(positionSec);
+  if (mirror.isLoaded) mirror.position.seekTo(positionSec);
   publish({ positionSec, condition, wantsToPlay: wantsToPlay() });
 }
 

@@ -12,7 +12,9 @@ import {
   shuffle,
   unshuffle,
 } from "../queue";
-import { queueWindow, WINDOW_REACH } from "../queueWindow";
+import { trackWindow, WINDOW_REACH } from "../queueWindow";
+
+jest.mock("../sources", () => ({ sourceOf: () => ({ uri: "audio" }) }));
 
 fc.configureGlobal({ seed: 4, numRuns: 200 });
 
@@ -150,7 +152,7 @@ test("Previous undoes Next, and only repeat all goes past the end", () => {
 test("the native window is bounded, in order, and always has a slot behind", () => {
   fc.assert(
     fc.property(queues, (queue) => {
-      const { behind, current, ahead } = queueWindow(queue, (uri) => ({ uri }));
+      const { behind, current, ahead } = trackWindow(queue);
       expect(current.key).toBe(currentEntry(queue).key);
       expect(keysOf(ahead)).toEqual(keysOf(neighbours(queue, 1, WINDOW_REACH)));
       expect(behind.length).toBeLessThanOrEqual(WINDOW_REACH);

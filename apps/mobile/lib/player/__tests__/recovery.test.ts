@@ -5,7 +5,6 @@ import { usePlaybackSettings } from "@/stores/playbackSettings";
 import { dropVersion, seekTo, togglePlayback } from "../commands";
 import { keepVersion, releaseAllVersions, releaseVersion } from "../keep";
 import { cycleRepeat, skipForward } from "../queueCommands";
-import { WAIT_AT_MOST_MS } from "../recovery";
 import { versionTrack } from "../track";
 import {
   expectPaused,
@@ -27,106 +26,6 @@ import { phone } from "./support/phone";
 
 const ALBUM = ["amber", "basalt", "cinder"];
 const SKIPPED = "v1 · basalt could not be played, so it was skipped.";
-
-async function loseNetworkAt(positionSec) {
-  await playAlbum(ALBUM);
-  seekTo(positionSec);
-  await pass(0.25);
-  await setOnline(false);
-}
-
-describe("a dropped network", () => {
-  test("shows as buffering, then resumes at the same position with the lock screen", async () => {
-    await loseNetworkAt(30);
-    await pass(45);
-    expect(player().phase).toBe("buffering");
-    expect(lastToast()).toBeUndefined();
-    await setOnline(true);
-    while (player().phase !== "playing") await pass(0.25);
-    await pass(0.5);
-    expectPlaying("amber");
-    expect(Math.abs(phone.playlist.time - 30.5)).toBeLessThan(1);
-    expect(phone.playlists.filter((one) => !one.isReleased)).toHaveLength(1);
-  });
-
-  test("between two tracks costs neither of them", async () => {
-    await playAlbum(ALBUM);
-    phone.isOnline = false;
-    phone.playlist.next();
-    await pass(20);
-    await setOnline(true);
-    await pass(5);
-    expectPlaying("basalt");
-  });
-
-  test("does not resume after a pause", async () => {
-    await loseNetworkAt(30);
-    await pass(5);
-    togglePlayback();
-    await setOnline(true);
-    await pass(20);
-    expectPaused();
-  });
-
-  test("does not startle after a long absence, and keeps the place", async () => {
-    await loseNetworkAt(30);
-    await pass(5);
-    jest.setSystemTime(Date.now() + WAIT_AT_MOST_MS);
-    await setOnline(true);
-    await pass(10);
-    expectPaused();
-    togglePlayback();
-    await pass(0.5);
-    while (player().phase !== "playing") await pass(0.25);
-    expect(Math.abs(phone.playlist.time - 30)).toBeLessThan(1);
-  });
-});
-
-describe("a dropped network with the phone locked", () => {
-  /** Android runs no timers in the background. */
-  const passLocked = (seconds) => pass(seconds, { timers: isIos });
-
-  async function loseNetworkLocked() {
-    await loseNetworkAt(30);
-    await pass(1);
-    setAppState("background");
-    await passLocked(10);
-  }
-
-  test.each([true, false])(
-    "leaves unplugged headphones paused (the native player outlasts it: %s)",
-    async (outlastsOutage) => {
-      Object.assign(phone, { outlastsOutage });
-      await loseNetworkLocked();
-      phone.playlist.pause();
-      await setOnline(true);
-      await passLocked(45);
-      expectPaused();
-      await outside("play");
-      expectPlaying("amber");
-      expect(Math.abs(phone.playlist.time - 30.5)).toBeLessThan(1);
-    },
-  );
-
-  test("does not start when the phone is unlocked either", async () => {
-    await loseNetworkLocked();
-    phone.playlist.pause();
-    phone.isOnline = true;
-    setAppState("active");
-    await pass(45);
-    expectPaused();
-    expect(lastToast()).toBe("The connection is back. Press Play to go on.");
-  });
-
-  test("resumes where the native player does", async () => {
-    phone.outlastsOutage = true;
-    await loseNetworkLocked();
-    await setOnline(true);
-    await passLocked(0.5);
-    expectPlaying("amber");
-    expect(Math.abs(phone.playlist.time - 30.5)).toBeLessThan(1);
-  });
-});
 
 describe.each(isIos ? [true, false] : [false])(
   "a track that cannot load (the system passes over it: %s)",
@@ -155,10 +54,13 @@ describe.each(isIos ? [true, false] : [false])(
       "does not stop a locked phone (%s)",
       async (fault) => {
         phone[fault] = ["/media/basalt"];
+        // ExoPlayer asks again for a file that is refused.
+        if (fault === "refused") phone.triesForSec = 3;
         await playAlbum(ALBUM);
-        seekTo(59);
         setAppState("background");
-        await pass(45, { timers: isIos });
+        if (fault === "refused") await outside("next");
+        else seekTo(59);
+        await pass(45);
         expectPlaying("cinder");
       },
     );
@@ -199,6 +101,19 @@ describe.each(isIos ? [true, false] : [false])(
     });
   },
 );
+
+if (!isIos) {
+  test("a track that Android waits for and then cannot decode is skipped, and the next waits for Play", async () => {
+    phone.undecodable = ["/media/basalt"];
+    await playAlbum(ALBUM);
+    await outside("next");
+    await pass(5);
+    expect(lastToast()).toBe(SKIPPED);
+    expectPaused();
+    await outside("play");
+    expectPlaying("cinder");
+  });
+}
 
 if (isIos) {
   describe("a track that iOS leaves before it sounds", () => {

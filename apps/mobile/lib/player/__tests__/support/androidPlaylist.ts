@@ -7,7 +7,7 @@ export class AndroidPlaylist extends Playlist {
   playWhenReady = false;
   intendedPlayingState = false;
   wasInterrupted = false;
-  hasService = false;
+  triedSec = 0;
 
   get playing() {
     return this.state === "ready" && this.playWhenReady;
@@ -34,6 +34,7 @@ export class AndroidPlaylist extends Playlist {
   enter(state) {
     if (this.state === "idle" || this.state === state) return;
     this.state = state;
+    this.triedSec = 0;
     if (state !== "buffering") this.intendedPlayingState = this.playing;
     this.report(state === "ended" ? { didJustFinish: true } : {});
   }
@@ -48,7 +49,7 @@ export class AndroidPlaylist extends Playlist {
   }
 
   play() {
-    if (phone.focusNeedsService && !this.hasService) return;
+    if (phone.focusNeedsService && !phone.serviceRuns) return;
     this.setPlayWhenReady(true);
   }
 
@@ -59,6 +60,7 @@ export class AndroidPlaylist extends Playlist {
   skipTo(index) {
     if (index < 0 || index >= this.sources.length) return;
     this.begin(index);
+    this.triedSec = 0;
     this.enter("buffering");
     this.report();
   }
@@ -122,13 +124,16 @@ export class AndroidPlaylist extends Playlist {
   }
 
   run(seconds) {
-    this.hasService = phone.lockScreen?.owner === this;
     if (this.state === "buffering") {
-      if (phone.outlastsOutage && !phone.canReach(this.uri)) return;
-      return phone.canLoad(this.uri) ? this.enter("ready") : this.fail();
+      if (phone.canLoad(this.uri)) return this.enter("ready");
+      this.triedSec += seconds;
+      return this.triedSec >= phone.triesForSec && this.fail();
     }
     if (!this.playing) return;
-    if (!phone.canReach(this.uri)) return this.enter("buffering");
+    if (!phone.canReach(this.uri)) {
+      // With its tries used up while the buffer lasted, it dies on the spot.
+      return phone.triesForSec > 0 ? this.enter("buffering") : this.fail();
+    }
     this.time += seconds;
     this.report();
     if (this.time < phone.durationOf(this.uri)) return;

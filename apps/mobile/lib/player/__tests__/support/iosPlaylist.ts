@@ -108,9 +108,10 @@ export class IosPlaylist extends Playlist {
     this.previous();
   }
 
+  /** AVPlayer stops by itself, but only one that sounded is started again. */
   interrupt() {
     this.wasInterrupted = this.playing;
-    if (this.playing) this.pause();
+    this.pause();
   }
 
   endInterruption({ mayResume }) {
@@ -127,9 +128,6 @@ export class IosPlaylist extends Playlist {
       return;
     }
     const wasPlaying = this.playing;
-    if (phone.outlastsOutage && phone.canReach(this.uri)) {
-      this.isStalled = false;
-    }
     this.isStalled ||= this.rate > 0 && !phone.canReach(this.uri);
     if (this.playing) this.time += seconds;
     if (wasPlaying || this.playing) this.report();

@@ -46,6 +46,7 @@ function signed(stored) {
 
 async function answer(config) {
   const { url, params } = config;
+  await server.reply;
   if (!phone.isOnline) throw new AxiosError("Network Error", "", config);
   if (phone.refused.some((part) => url.includes(part))) {
     throw new AxiosError("Gone", "", config, null, { status: 410 });
@@ -68,8 +69,9 @@ export async function settle() {
   } while (phone.events.length > 0);
 }
 
-/** Lets time pass. Without `timers`, as for an Android app in the background. */
-export async function pass(seconds, { timers = true } = {}) {
+/** Lets time pass. Android runs no timers in the background. */
+export async function pass(seconds) {
+  const timers = isIos || AppState.currentState === "active";
   await settle();
   for (let passed = 0; passed < seconds; passed += TICK_SEC) {
     if (timers) await jest.advanceTimersByTimeAsync(TICK_SEC * 1000);
@@ -142,6 +144,13 @@ export function expectPlaying(id) {
   });
 }
 
+/** As time passes, until the track sounds. */
+export async function untilPlaying() {
+  for (let tick = 0; tick < 200 && player().phase !== "playing"; tick++) {
+    await pass(TICK_SEC);
+  }
+}
+
 export function expectPaused() {
   expect([
     phone.playlist?.playing ?? false,
@@ -165,7 +174,11 @@ beforeEach(async () => {
   });
   setAppState("active");
   api.defaults.adapter = axios.defaults.adapter = answer;
-  Object.assign(server, { versions: new Map(), signature: "first" });
+  Object.assign(server, {
+    versions: new Map(),
+    signature: "first",
+    reply: null,
+  });
   phone.reset();
   usePrompts.setState({ toast: null });
   new File(Paths.cache, "placeholder.png").writeSync("picture");

@@ -9,11 +9,14 @@ function initialState() {
     undecodable: [],
     /** AVQueuePlayer mostly drops an item that fails, but may also sit on it. */
     passesOverFailures: true,
-    /** Whether the native player outlasts an outage and goes on by itself. */
-    outlastsOutage: false,
+    /** How long ExoPlayer tries a file before it dies. */
+    triesForSec: 0,
     /** As on Android 15 and later, while the app has no screen open. */
     focusNeedsService: false,
+    serviceRuns: false,
     durations: {},
+    /** Every address that came out of the speaker. */
+    heard: new Set(),
     audioMode: null,
     lockScreen: null,
     activations: 0,
@@ -42,15 +45,23 @@ export const phone = {
       uri.includes(part),
     ),
 
-  durationOf: (uri) =>
-    Object.entries(phone.durations).find(([part]) => uri.includes(part))?.[1] ??
-    TRACK_SEC,
+  durationOf(uri) {
+    const silentBytes = /silence\/(\d+)/.exec(uri)?.[1];
+    if (silentBytes) return silentBytes / 16_000;
+    const known = Object.entries(phone.durations);
+    return known.find(([part]) => uri.includes(part))?.[1] ?? TRACK_SEC;
+  },
 
   /** Lets the native side run, with JavaScript asleep. */
   run(seconds) {
     for (const playable of [...phone.playlists, ...phone.players]) {
-      if (!playable.isReleased) playable.run(seconds);
+      if (playable.isReleased) continue;
+      playable.run(seconds);
+      if (playable.playing && !playable.uri.includes("/silence/")) {
+        phone.heard.add(playable.uri);
+      }
     }
+    phone.serviceRuns = phone.lockScreen !== null;
   },
 
   deliverEvents() {
