@@ -1,3 +1,5 @@
+import sharp from "sharp";
+
 import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
@@ -25,11 +27,12 @@ test("artwork that cannot load gives way to the placeholder", async ({
   page,
 }) => {
   const project = await account.createProject();
-  const job = await account.post("/art/generate", {
-    projectId: project.id,
-    prompt: "red",
-  });
-  await account.post(`/art/${job.id}/apply`, { concept: 0 });
+  const red = await sharp({
+    create: { width: 64, height: 64, channels: 3, background: "red" },
+  })
+    .png()
+    .toBuffer();
+  await account.call("PUT", `/projects/${project.id}/artwork`, red);
   await openApp(`/project/${project.id}`);
   const picture = page.locator("img[src*='/media/']").filter({ visible: true });
   await expect(picture).toHaveCount(1);

@@ -1,11 +1,30 @@
 import which from "which";
 
+/** This list replaces Playwright's own, so it repeats what matters of that. */
+const DISABLED_FEATURES = [
+  // Pages of the address bar, which cost two seconds for each new window.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // Calls to outside hosts.
+  "AimEnabled",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+  // Races with Playwright's control of a page.
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "PaintHolding",
+];
+
 /** Playwright launch options for the Chromium that is installed here. */
 export function chromiumOptions(): { executablePath: string; args: string[] } {
   return {
     executablePath: process.env.CHROMIUM ?? which.sync("chromium"),
     args: [
       "--autoplay-policy=no-user-gesture-required",
+      `--disable-features=${DISABLED_FEATURES.join(",")}`,
       "--disable-gpu",
       "--disable-quic",
     ],
