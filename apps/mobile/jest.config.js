@@ -9,11 +9,15 @@ const UNTRANSPILED = [
   "standard-navigation",
 ];
 
+const SCRIPT = "\\.[jt]sx?$";
+
 module.exports = {
   // React Native loads its parts lazily, so a cold run compiles inside a test.
   testTimeout: 180_000,
   projects: ["ios", "android"].map((platform) => {
     const { transform } = require(`jest-expo/${platform}/jest-preset`);
+    const [, babelOptions] = transform[SCRIPT];
+    const compiler = ["<rootDir>/__tests__/support/compiler.js", babelOptions];
     return {
       displayName: platform,
       preset: `jest-expo/${platform}`,
@@ -24,7 +28,7 @@ module.exports = {
         "\\.css$": "<rootDir>/__tests__/support/stylesheet.js",
         "^@/(.*)$": "<rootDir>/$1",
       },
-      transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+      transform: { [SCRIPT]: compiler, "\\.mjs$": compiler },
       transformIgnorePatterns: [
         `/node_modules/(?!${UNTRANSPILED.join("|")})`,
         "/node_modules/react-native-reanimated/plugin/",

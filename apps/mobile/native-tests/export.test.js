@@ -2,30 +2,35 @@ const assert = require("node:assert/strict");
 const { execFileSync } = require("node:child_process");
 const { mkdirSync, mkdtempSync, readFileSync, rmSync } = require("node:fs");
 const { join } = require("node:path");
-const { test } = require("node:test");
+const { after, before, test } = require("node:test");
 
 const APP = join(module.path, "..");
 const HERMES_MAGIC = "c61fbc03c103191f";
 
-for (const platform of ["ios", "android"]) {
-  test(`the ${platform} bundle exports as Hermes bytecode`, (context) => {
-    // Expo refuses an output folder outside the project.
-    mkdirSync(join(APP, ".expo"), { recursive: true });
-    const folder = mkdtempSync(join(APP, ".expo", "export-"));
-    context.after(() => rmSync(folder, { recursive: true, force: true }));
+const PLATFORMS = ["ios", "android"];
 
-    execFileSync(
-      process.execPath,
-      [
-        require.resolve("expo/bin/cli"),
-        "export",
-        `--platform=${platform}`,
-        `--output-dir=${folder}`,
-        "--max-workers=2",
-      ],
-      { cwd: APP, stdio: "pipe" },
-    );
+// Expo refuses an output folder outside the project.
+mkdirSync(join(APP, ".expo"), { recursive: true });
+const folder = mkdtempSync(join(APP, ".expo", "export-"));
 
+before(() =>
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve("expo/bin/cli"),
+      "export",
+      ...PLATFORMS.map((platform) => `--platform=${platform}`),
+      `--output-dir=${folder}`,
+      // Each further worker warms Babel up anew, while other suites wait for a core.
+      "--max-workers=1",
+    ],
+    { cwd: APP, stdio: "pipe" },
+  ),
+);
+after(() => rmSync(folder, { recursive: true, force: true }));
+
+for (const platform of PLATFORMS) {
+  test(`the ${platform} bundle exports as Hermes bytecode`, () => {
     const { fileMetadata } = JSON.parse(
       readFileSync(join(folder, "metadata.json")),
     );
