@@ -1,4 +1,4 @@
-import { build, runTypeScript } from "./setup.js";
+import { install, runTypeScript } from "./setup.js";
 
-build();
+install();
 runTypeScript("scripts/test/main.ts");

@@ -89,20 +89,13 @@ export function vitest(project: string, env?: Env): Promise<Outcome> {
   );
 }
 
-export function jest(preset: string): Promise<Outcome> {
+/** Both presets in one process, so that they share what is compiled. */
+export function jest(): Promise<Outcome> {
   return reported(
     (file) =>
-      command(
-        [
-          "jest",
-          "--runInBand",
-          "--json",
-          `--outputFile=${file}`,
-          "--selectProjects",
-          preset,
-        ],
-        { folder: "apps/mobile" },
-      ),
+      command(["jest", "--runInBand", "--json", `--outputFile=${file}`], {
+        folder: "apps/mobile",
+      }),
     countJestReport,
   );
 }

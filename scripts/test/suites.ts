@@ -18,10 +18,10 @@ export interface Suite {
 }
 
 const TYPED_FOLDERS = [
-  "apps/listen",
-  "apps/mobile",
   "apps/server",
+  "apps/mobile",
   "bench",
+  "apps/listen",
   "packages/audio",
   "packages/contract",
   "packages/testkit",
@@ -54,58 +54,75 @@ const {
   strace,
 } = needs;
 
-/** Longest first, so that no core is left idle at the end. */
+let building: Promise<Outcome> | undefined;
+
+function build(): Promise<Outcome> {
+  return (building ??= command([process.execPath, "scripts/build.js"]));
+}
+
+function afterBuild(run: Suite["run"]): Suite["run"] {
+  return async () => {
+    const built = await build();
+    return built.failed ? built : run();
+  };
+}
+
+/**
+ * First what can run beside the build, and then the longest, so that no core is
+ * left idle at either end.
+ */
 export const suites: Suite[] = [
-  ...["1/2", "2/2"].map((shard) => ({
-    name: `browser:${shard}`,
-    needs: [chromium],
-    run: () => playwright("browser", `--shard=${shard}`),
-  })),
-  {
-    name: "native:export",
-    run: () => nodeTest("apps/mobile/native-tests/export.test.js"),
-  },
-  { name: "package", needs: [git], run: () => vitest("package") },
+  { name: "build", run: build },
+  { name: "jest", run: jest },
+  { name: "api:sqlite-disk", run: () => vitest("api") },
   {
     name: "api:postgres-s3",
     needs: [postgres, rclone],
     run: () => onPostgresAndS3("api"),
   },
-  { name: "api:sqlite-disk", run: () => vitest("api") },
-  { name: "process", run: () => vitest("process") },
-  { name: "jest:ios", run: () => jest("ios") },
-  { name: "jest:android", run: () => jest("android") },
-  {
-    name: "mpris",
-    needs: [chromium, dbus, playerctl],
-    run: () => playwright("mpris"),
-  },
   { name: "eslint", run: () => command(["eslint", "--max-warnings=0", "."]) },
+  {
+    name: "native:export",
+    // A Metro that starts up empties the phones' compiled stylesheets.
+    run: afterBuild(() => nodeTest("apps/mobile/native-tests/export.test.js")),
+  },
+  ...["1/2", "2/2"].map((shard) => ({
+    name: `browser:${shard}`,
+    needs: [chromium],
+    run: afterBuild(() => playwright("browser", `--shard=${shard}`)),
+  })),
   {
     name: "cluster",
     needs: [postgres, rclone],
-    run: () => onPostgresAndS3("cluster"),
+    run: afterBuild(() => onPostgresAndS3("cluster")),
   },
+  { name: "process", run: afterBuild(() => vitest("process")) },
+  { name: "package", needs: [git], run: afterBuild(() => vitest("package")) },
   {
     name: "corpus:server",
     needs: [corpus, ffmpeg],
     run: () => vitest("corpus"),
   },
   {
-    name: "corpus:browser",
-    needs: [corpus, chromium],
-    run: () => playwright("corpus"),
+    name: "mpris",
+    needs: [chromium, dbus, playerctl],
+    run: afterBuild(() => playwright("mpris")),
   },
-  { name: "unit", run: () => vitest("unit") },
-  { name: "ffmpeg", needs: [ffmpeg], run: () => vitest("ffmpeg") },
   { name: "prettier", run: () => command(["prettier", "--check", "."]) },
+  { name: "unit", run: () => vitest("unit") },
   ...TYPED_FOLDERS.map((folder) => ({
     name: `tsc:${folder}`,
     run: () => command(["tsc"], { folder }),
   })),
   {
+    name: "corpus:browser",
+    needs: [corpus, chromium],
+    run: afterBuild(() => playwright("corpus")),
+  },
+  { name: "ffmpeg", needs: [ffmpeg], run: () => vitest("ffmpeg") },
+  {
     name: "native:prebuild",
     run: () => nodeTest("apps/mobile/native-tests/prebuild.test.js"),
   },
-  { name: "strace", needs: [strace], run: () => vitest("strace") },
+  { name: "strace", needs: [strace], run: afterBuild(() => vitest("strace")) },
 ];
