@@ -1,4 +1,4 @@
-import { estimatePosition, sighting } from "./playhead";
+import { estimatePosition, sighting, type Sighting } from "./playhead";
 import type { Reading } from "./reading";
 
 const JUMP_SEC = 1.5;
@@ -6,7 +6,7 @@ const DRIFT_AT_MOST_SEC = 2;
 
 /** The place in a track, which stands still while silence plays in its stead. */
 export class HeldPlace {
-  private last;
+  private last: Sighting;
 
   constructor(public sec: number) {
     this.last = sighting(sec, false);
@@ -14,9 +14,9 @@ export class HeldPlace {
 
   /** A jump in the silence is a seek from outside, and moves the place. */
   follow({ positionSec, playing }: Reading): void {
-    if (Math.abs(positionSec - estimatePosition(this.last)) > JUMP_SEC) {
-      this.sec = positionSec;
-    }
+    const isBehind = positionSec < this.last.positionSec - JUMP_SEC;
+    const isAhead = positionSec > estimatePosition(this.last) + JUMP_SEC;
+    if (isBehind || isAhead) this.sec = positionSec;
     this.last = sighting(positionSec, playing === true);
   }
 

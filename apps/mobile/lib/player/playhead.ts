@@ -1,5 +1,5 @@
 /** The position as last seen, from which the present one is estimated. */
-interface Sighting {
+export interface Sighting {
   positionSec: number;
   seenAtMs: number;
   running: boolean;
