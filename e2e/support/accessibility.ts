@@ -3,7 +3,9 @@ import axe from "axe-core";
 
 /** Fails on any WCAG 2.1 A or AA violation that axe-core finds on the page. */
 export async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => "axe" in globalThis))) {
+    await page.evaluate(axe.source);
+  }
   const violations = await page.evaluate(async () => {
     const { violations } = await (
       globalThis as unknown as { axe: typeof axe }

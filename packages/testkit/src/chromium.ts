@@ -14,6 +14,7 @@ const DISABLED_FEATURES = [
   // Races with Playwright's control of a page.
   "AvoidUnnecessaryBeforeUnloadCheckSync",
   "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
   "HttpsUpgrades",
   "PaintHolding",
 ];
