@@ -21,10 +21,17 @@ before(() =>
       "export",
       ...PLATFORMS.map((platform) => `--platform=${platform}`),
       `--output-dir=${folder}`,
-      // Each further worker warms Babel up anew, while other suites wait for a core.
+      // One process, so that the two bundles share what is compiled.
       "--max-workers=1",
     ],
-    { cwd: APP, stdio: "pipe" },
+    {
+      cwd: APP,
+      stdio: "pipe",
+      env: {
+        ...process.env,
+        EXPO_OVERRIDE_METRO_CONFIG: require.resolve("./exportMetro.config"),
+      },
+    },
   ),
 );
 after(() => rmSync(folder, { recursive: true, force: true }));
