@@ -20,6 +20,9 @@ type Env = Record<string, string>;
 /** A test runner that hangs must not hold the others' results back for ever. */
 const SUITE_TIMEOUT_MS = 25 * 60_000;
 
+/** Compilers make much short-lived garbage, and run faster with room for it. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
+
 /** A command counts as one check, which passes if it exits with 0. */
 export async function command(
   [program, ...args]: [string, ...string[]],
@@ -27,7 +30,7 @@ export async function command(
 ): Promise<Outcome> {
   const child = spawn(program, args, {
     cwd: join(CHECKOUT, folder),
-    env: { ...process.env, ...env },
+    env: { ...process.env, NODE_OPTIONS, ...env },
     stdio: ["ignore", "pipe", "pipe"],
     timeout: SUITE_TIMEOUT_MS,
   });

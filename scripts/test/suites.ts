@@ -108,12 +108,9 @@ export const suites: Suite[] = [
     needs: [chromium, dbus, playerctl],
     run: afterBuild(() => playwright("mpris")),
   },
+  { name: "tsc", run: () => command(["tsc", "--build", ...TYPED_FOLDERS]) },
   { name: "prettier", run: () => command(["prettier", "--check", "."]) },
   { name: "unit", run: () => vitest("unit") },
-  ...TYPED_FOLDERS.map((folder) => ({
-    name: `tsc:${folder}`,
-    run: () => command(["tsc"], { folder }),
-  })),
   {
     name: "corpus:browser",
     needs: [corpus, chromium],
