@@ -26,6 +26,9 @@ module.exports = {
       testMatch: [`**/__tests__/**/*.test?(.${platform}).ts?(x)`],
       moduleNameMapper: {
         "\\.css$": "<rootDir>/__tests__/support/stylesheet.js",
+        // Its own mock would have all of it compiled again, from source.
+        "^react-native-reanimated/mock$":
+          "react-native-reanimated/lib/module/mock.js",
         "^@/(.*)$": "<rootDir>/$1",
       },
       transform: { [SCRIPT]: compiler, "\\.mjs$": compiler },
