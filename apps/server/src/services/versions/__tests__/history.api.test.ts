@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from "vitest";
 
-import type { Version, VersionPage } from "@mixver/contract/versions";
+import type { Version } from "@mixver/contract/versions";
 import type { Account } from "@mixver/testkit/client";
 
 import { useTestServer } from "../../../__tests__/harness";
@@ -12,6 +12,7 @@ import {
   originalKeyOf,
   outcome,
   PART,
+  projectCalls,
   sha256,
   shortWav,
   wavOfParts,
@@ -26,17 +27,11 @@ beforeEach(async () => {
   ({ me, projectId } = await freshProject(server));
 });
 
-const upload = (file = wav, name?: string) => me.upload(projectId, file, name);
+const { upload, choose, list, destroy } = projectCalls(() => ({
+  me,
+  projectId,
+}));
 const current = () => currentNumber(me, projectId);
-const choose = ({ id }: Version) =>
-  outcome(me, "PATCH", `/projects/${projectId}`, { currentVersionId: id });
-const list = (query = "") =>
-  me.get<VersionPage>(`/projects/${projectId}/versions${query}`);
-
-async function destroy({ id }: Version) {
-  await me.delete(`/versions/${id}`);
-  await me.delete(`/versions/${id}?forever=true`);
-}
 
 describe("the current version", () => {
   it("stays, and plays, while the next is stalled at 40%", async () => {

@@ -2,15 +2,17 @@ import { beforeEach, describe, expect, it } from "vitest";
 
 import type { Page } from "@mixver/contract/common";
 import type { Project } from "@mixver/contract/projects";
-import type {
-  HomeSummary,
-  Version,
-  VersionPage,
-} from "@mixver/contract/versions";
+import type { HomeSummary, Version } from "@mixver/contract/versions";
 import type { Account } from "@mixver/testkit/client";
 
 import { useTestServer } from "../../../__tests__/harness";
-import { freshProject, outcome, reread, shortWav } from "./support";
+import {
+  freshProject,
+  outcome,
+  projectCalls,
+  reread,
+  shortWav,
+} from "./support";
 
 const server = useTestServer();
 const wav = shortWav();
@@ -21,16 +23,10 @@ beforeEach(async () => {
   ({ me, projectId } = await freshProject(server));
 });
 
-const upload = (file = wav, name?: string) => me.upload(projectId, file, name);
-const choose = ({ id }: Version) =>
-  outcome(me, "PATCH", `/projects/${projectId}`, { currentVersionId: id });
-const list = (query = "") =>
-  me.get<VersionPage>(`/projects/${projectId}/versions${query}`);
-
-async function destroy({ id }: Version) {
-  await me.delete(`/versions/${id}`);
-  await me.delete(`/versions/${id}?forever=true`);
-}
+const { upload, choose, list, destroy } = projectCalls(() => ({
+  me,
+  projectId,
+}));
 
 describe("reading", () => {
   it("explains every gap once, and compares across pages", async () => {

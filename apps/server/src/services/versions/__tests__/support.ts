@@ -4,8 +4,12 @@ import { vi } from "vitest";
 
 import type { ErrorBody } from "@mixver/contract/common";
 import type { Project } from "@mixver/contract/projects";
-import { VERSION_LIMITS, type Version } from "@mixver/contract/versions";
-import type { ApiClient } from "@mixver/testkit/client";
+import {
+  VERSION_LIMITS,
+  type Version,
+  type VersionPage,
+} from "@mixver/contract/versions";
+import type { Account, ApiClient } from "@mixver/testkit/client";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import type { TestServer } from "../../../__tests__/harness";
@@ -46,6 +50,23 @@ export async function freshProject(server: TestServer) {
   skipEncoding(server.ctx);
   const me = await server.signUp();
   return { me, projectId: (await me.createProject()).id };
+}
+
+/** Short forms of the calls on whichever project the running test has. */
+export function projectCalls(own: () => { me: Account; projectId: string }) {
+  const path = () => `/projects/${own().projectId}`;
+  return {
+    upload: (file = shortWav(), name?: string) =>
+      own().me.upload(own().projectId, file, name),
+    choose: ({ id }: Version) =>
+      outcome(own().me, "PATCH", path(), { currentVersionId: id }),
+    list: (query = "") =>
+      own().me.get<VersionPage>(`${path()}/versions${query}`),
+    async destroy({ id }: Version) {
+      await own().me.delete(`/versions/${id}`);
+      await own().me.delete(`/versions/${id}?forever=true`);
+    },
+  };
 }
 
 export async function originalKeyOf(ctx: Context, { id }: Version) {
