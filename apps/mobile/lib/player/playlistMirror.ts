@@ -60,6 +60,11 @@ export class PlaylistMirror {
     return this.slots.length > 0;
   }
 
+  /** Since the last look, and with room left for another Previous. */
+  get hasSteppedBack(): boolean {
+    return this.index > 1 && this.native?.currentIndex === this.index - 1;
+  }
+
   /** While a phone waits for data, it obeys a pause but does not report it. */
   get mayHidePause(): boolean {
     return Platform.OS !== "web" && (this.isPauseHidden || !this.isLoaded);

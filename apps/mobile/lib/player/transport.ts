@@ -22,6 +22,8 @@ import type { Condition } from "./reading";
 /** After this long, Previous restarts the track. ExoPlayer's rule is the same. */
 export const RESTART_AFTER_SEC = 3;
 
+const HEAD_START_MS = 30;
+
 export interface TransportObserver {
   /** The current entry's condition, each time it is looked at. */
   onCondition(condition: Condition): void;
@@ -29,7 +31,7 @@ export interface TransportObserver {
   onAbandoned(entry: QueueEntry, positionSec: number): void;
 }
 
-const mirror = new PlaylistMirror(observe);
+const mirror = new PlaylistMirror(onStatus);
 let observer: TransportObserver | null = null;
 let last = sighting(0, false);
 let condition: Condition = "stopped";
@@ -134,6 +136,15 @@ export function unload(): void {
   observe();
   mirror.close();
   hold(state().queue, readPosition(), false);
+}
+
+/** A browser opens the track before on the thread that draws, so drawing waits. */
+function onStatus(didFinish: boolean): void {
+  const canWait =
+    Platform.OS === "web" && !currentEntry(state().queue)?.matched;
+  if (canWait && mirror.hasSteppedBack)
+    setTimeout(() => observe(), HEAD_START_MS);
+  else observe(didFinish);
 }
 
 /** Catches up with whatever the native playlist has done by itself. */
