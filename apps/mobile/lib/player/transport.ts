@@ -142,9 +142,8 @@ export function unload(): void {
 function onStatus(didFinish: boolean): void {
   const canWait =
     Platform.OS === "web" && !currentEntry(state().queue)?.matched;
-  if (canWait && mirror.hasSteppedBack)
-    setTimeout(() => observe(), HEAD_START_MS);
-  else observe(didFinish);
+  if (!canWait || !mirror.hasSteppedBack) return observe(didFinish);
+  setTimeout(() => observe(), HEAD_START_MS);
 }
 
 /** Catches up with whatever the native playlist has done by itself. */
