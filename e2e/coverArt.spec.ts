@@ -5,6 +5,7 @@ import type { ArtAllowance } from "@mixver/contract/art";
 import type { Project } from "@mixver/contract/projects";
 
 import { expectAccessible } from "./support/accessibility";
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 // West of Greenwich, where the reset date could slip to the day before.
@@ -24,31 +25,29 @@ test("acceptance check 8: after the 20th generation, Generate is disabled and th
   database.close();
 
   const page = await openApp(`/project/${project.id}`);
-  const button = (name: string | RegExp) =>
-    page.getByRole("button", { name, exact: true });
   const prompt = page.getByLabel("Describe the cover");
-  await button("Project options").click();
-  await button("Generate artwork").click();
+  await button(page, "Project options").click();
+  await button(page, "Generate artwork").click();
   await expect(page.getByText("1 of 20 generations left")).toBeVisible();
   await expect(page.getByText("procedural, not AI")).toBeVisible();
 
   await prompt.fill("x".repeat(401));
-  await button("Generate").click();
+  await button(page, "Generate").click();
   await expect(page.getByText("at most 400 characters")).toBeVisible();
 
   await prompt.fill("Neon city in the rain, pink and blue");
   await context.setOffline(true);
   await expect(page.getByText("Generating needs a connection")).toBeVisible();
-  await expect(button("Generate")).toBeDisabled();
+  await expect(button(page, "Generate")).toBeDisabled();
   await context.setOffline(false);
 
-  await button("Generate").click();
-  await expect(button(/^Preview concept/)).toHaveCount(4);
+  await button(page, "Generate").click();
+  await expect(button(page, /^Preview concept/)).toHaveCount(4);
   await expectAccessible(page);
-  await button("Preview concept 2").click();
-  await expect(button("Apply")).toBeVisible();
+  await button(page, "Preview concept 2").click();
+  await expect(button(page, "Apply")).toBeVisible();
   await expectAccessible(page);
-  await button("Apply").click();
+  await button(page, "Apply").click();
   await expect(page.getByText("Artwork applied")).toBeVisible();
   const { artworkUrl } = await account.get<Project>(`/projects/${project.id}`);
   expect(artworkUrl).not.toBeNull();
@@ -59,6 +58,6 @@ test("acceptance check 8: after the 20th generation, Generate is disabled and th
     page.getByText(new RegExp(`reset on 1 \\w+ ${resetsOn.slice(0, 4)}`)),
   ).toBeVisible();
   await expect(page.getByText("0 of 20 generations left")).toBeVisible();
-  await expect(button("Generate")).toBeDisabled();
-  await expect(button(/^Preview concept/)).toHaveCount(4);
+  await expect(button(page, "Generate")).toBeDisabled();
+  await expect(button(page, /^Preview concept/)).toHaveCount(4);
 });

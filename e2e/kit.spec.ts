@@ -1,7 +1,6 @@
-import sharp from "sharp";
-
 import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { plainPng } from "./support/pictures";
 
 test("a sheet rests at the foot when a field is focused as it slides in", async ({
   openApp,
@@ -27,11 +26,7 @@ test("artwork that cannot load gives way to the placeholder", async ({
   page,
 }) => {
   const project = await account.createProject();
-  const red = await sharp({
-    create: { width: 64, height: 64, channels: 3, background: "red" },
-  })
-    .png()
-    .toBuffer();
+  const red = await plainPng("red");
   await account.call("PUT", `/projects/${project.id}/artwork`, red);
   await openApp(`/project/${project.id}`);
   const picture = page.locator("img[src*='/media/']").filter({ visible: true });

@@ -4,6 +4,7 @@ import type { Version } from "@mixver/contract/versions";
 import { synthesizeWav } from "@mixver/testkit/wav";
 
 import { expectAccessible } from "./support/accessibility";
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 const MINUS_6_DBFS = 0.501187;
@@ -11,8 +12,6 @@ const sine = (hertz: number, timeSec: number) =>
   Math.sin(2 * Math.PI * hertz * timeSec);
 const stereo = (signal: (timeSec: number) => number) =>
   synthesizeWav({ seconds: 5, sampleRate: 48_000, bitDepth: 24, signal });
-const button = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true });
 
 async function expectQuietMixResult(page: Page) {
   const integrated = page.getByRole("group", { name: /^Integrated/ });

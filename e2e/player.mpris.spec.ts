@@ -14,6 +14,7 @@ import type { MediaBus } from "@mixver/testkit/mediaBus";
 
 import { button } from "./support/controls";
 import { expect, test } from "./support/mediaControls";
+import { plainPng } from "./support/pictures";
 
 const TITLES = ["Amber", "Basalt", "Cinder"];
 const QUICKLY = { intervals: [50] };
@@ -31,11 +32,7 @@ test("the system's controls drive the queue, and the app always agrees", async (
   system,
 }) => {
   const songs = await uploadSongs(account, TITLES);
-  const green = await sharp({
-    create: { width: 600, height: 600, channels: 3, background: "#00ff00" },
-  })
-    .png()
-    .toBuffer();
+  const green = await plainPng("#00ff00", 600);
   await account.call("PUT", `/projects/${songs[0].projectId}/artwork`, green);
   const page = await openApp();
   await queueSongs(page, songs);
@@ -188,7 +185,7 @@ test("Play all versions keeps the position and matches loudness from the system'
 
   await openPlayer(page);
   await expect(page.getByText("Lossless · Matched −6.0 dB")).toBeVisible();
-  await page.getByRole("button", { name: "Queue", exact: true }).click();
+  await button(page, "Queue").click();
   await page.getByRole("button", { name: "Clear queue" }).click();
   await expect(page.getByText("Nothing playing")).toBeVisible();
   await expect.poll(system.read).toBeNull();

@@ -1,5 +1,3 @@
-import sharp from "sharp";
-
 import type { Page } from "@mixver/contract/common";
 import type { Project } from "@mixver/contract/projects";
 import type { ApiClient } from "@mixver/testkit/client";
@@ -7,6 +5,7 @@ import type { ApiClient } from "@mixver/testkit/client";
 import { expectAccessible } from "./support/accessibility";
 import { button, field, openTab, shown } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { plainPng } from "./support/pictures";
 
 const projectsOf = async (account: ApiClient) =>
   (await account.get<Page<Project>>("/projects")).items;
@@ -36,15 +35,12 @@ test("a project is made with artwork, found, edited and deleted", async ({
   await field(page, "Key").fill("f#m");
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Choose artwork").click();
-  const cover = sharp({
-    create: { width: 64, height: 64, channels: 3, background: "navy" },
-  });
   await (
     await chooser
   ).setFiles({
     name: "cover.png",
     mimeType: "image/png",
-    buffer: await cover.png().toBuffer(),
+    buffer: await plainPng("navy"),
   });
   await expect(button(page, "Change artwork")).toBeVisible();
   await button(page, "Create project").click();

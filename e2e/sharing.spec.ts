@@ -4,6 +4,7 @@ import { heardOn, watchAudio, type Heard } from "@mixver/testkit/listening";
 import { shareNewMix } from "@mixver/testkit/sharing";
 
 import { expectAccessible } from "./support/accessibility";
+import { button } from "./support/controls";
 import { test as base, expect } from "./support/fixtures";
 import { listeningPage, song } from "./support/listening";
 
@@ -21,9 +22,6 @@ const test = base.extend<{ guest: Page }>({
     expect(faults).toEqual([]);
   },
 });
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 
 /** Taps, and expects the first sound of a new track to come from `second`. */
 async function expectToPlayFrom(

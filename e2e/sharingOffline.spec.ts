@@ -1,5 +1,6 @@
 import { shareNewMix } from "@mixver/testkit/sharing";
 
+import { button } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("offline, a comment and a revocation wait, and the app says that the link still works", async ({
@@ -9,20 +10,18 @@ test("offline, a comment and a revocation wait, and the app says that the link s
 }) => {
   const { version, listener } = await shareNewMix(account);
   const page = await openApp(`/version/${version.id}`);
-  const button = (name: string | RegExp) =>
-    page.getByRole("button", { name, exact: true });
-  await expect(button("Revoke link")).toBeVisible();
+  await expect(button(page, "Revoke link")).toBeVisible();
   await expect(page.getByText("No comments yet")).toBeVisible();
 
   await context.setOffline(true);
-  await button("Add comment").click();
+  await button(page, "Add comment").click();
   await page.getByLabel("Comment at 0:00").fill("Written on the train");
-  await button("Post").click();
-  await expect(button(/Written on the train/)).toBeVisible();
-  await button("Revoke link").click();
-  await button("Revoke").click();
+  await button(page, "Post").click();
+  await expect(button(page, /Written on the train/)).toBeVisible();
+  await button(page, "Revoke link").click();
+  await button(page, "Revoke").click();
   await expect(page.getByText("It keeps working until")).toBeVisible();
-  await expect(button("Create link")).toBeDisabled();
+  await expect(button(page, "Create link")).toBeDisabled();
   expect((await listener.open()).status).toBe(200);
 
   await context.setOffline(false);

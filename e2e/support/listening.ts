@@ -2,6 +2,8 @@ import type { Page } from "@playwright/test";
 
 import { longClip } from "@mixver/testkit/listening";
 
+import { button } from "./controls";
+
 export const SONG_SEC = 100;
 
 /** Long enough for a comment at 1:23, and still small. */
@@ -9,11 +11,9 @@ export const song = longClip({ seconds: SONG_SEC });
 
 /** The parts of the listening page, by the names that a listener sees. */
 export function listeningPage(page: Page) {
-  const button = (name: string) =>
-    page.getByRole("button", { name, exact: true });
   const waveform = page.getByRole("slider", { name: "Waveform" });
   return {
-    button,
+    button: (name: string) => button(page, name),
     waveform,
     name: page.getByLabel("Your name"),
     text: page.getByLabel("Your comment"),
