@@ -8,6 +8,11 @@ export function usePlayback(id: string): Phase | "idle" {
   );
 }
 
+/** Whether it plays or is about to, so that its button offers Pause. */
+export function offersPause(playback: Phase | "idle"): boolean {
+  return playback === "playing" || playback === "buffering";
+}
+
 /** Redraws its caller on every tick, so call it in the smallest component. */
 export function usePlayhead(id: string): number | null {
   const isLoaded = usePlayback(id) !== "idle";

@@ -11,7 +11,7 @@ import { Button } from "@/components/ui/button";
 import { PlayToggle } from "@/components/ui/playToggle";
 import { goBack, Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { usePlayback } from "@/hooks/usePlayback";
+import { offersPause, usePlayback } from "@/hooks/usePlayback";
 import { coverOf, useProjectLookup } from "@/hooks/useProjectLookup";
 import { collectionEdits, useCollections } from "@/lib/api/collections";
 import { countOf, dotted } from "@/lib/format";
@@ -36,7 +36,7 @@ function PlayFromHere({
     <PlayToggle
       look="row"
       subject={title}
-      playing={playback === "playing" || playback === "buffering"}
+      playing={offersPause(playback)}
       onPress={playback === "idle" ? start : togglePlayback}
     />
   );

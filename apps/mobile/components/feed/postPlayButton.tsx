@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { FeedPost } from "@mixver/contract/feed";
 
 import { PlayToggle } from "@/components/ui/playToggle";
-import { usePlayback } from "@/hooks/usePlayback";
+import { offersPause, usePlayback } from "@/hooks/usePlayback";
 import { pausePlayback, playPost } from "@/lib/player/commands";
 
 export function PostPlayButton({
@@ -14,7 +14,7 @@ export function PostPlayButton({
   look: "row" | "main";
 }): ReactElement {
   const phase = usePlayback(post.id);
-  const sounding = phase === "playing" || phase === "buffering";
+  const sounding = offersPause(phase);
   return (
     <PlayToggle
       playing={sounding}

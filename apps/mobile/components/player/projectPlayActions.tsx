@@ -4,7 +4,7 @@ import { View } from "react-native";
 import type { Project } from "@mixver/contract/projects";
 
 import { PlayToggle } from "@/components/ui/playToggle";
-import { usePlayback } from "@/hooks/usePlayback";
+import { offersPause, usePlayback } from "@/hooks/usePlayback";
 import {
   playAllVersions,
   playVersionIds,
@@ -19,7 +19,7 @@ export function ProjectPlayActions({
 }): ReactElement | null {
   const playback = usePlayback(currentVersionId ?? "");
   if (!currentVersionId) return null;
-  const isActive = playback === "playing" || playback === "buffering";
+  const isActive = offersPause(playback);
   return (
     <View className="flex-row items-center gap-1">
       <PlayToggle

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { Version } from "@mixver/contract/versions";
 
 import { PlayToggle } from "@/components/ui/playToggle";
-import { usePlayback } from "@/hooks/usePlayback";
+import { offersPause, usePlayback } from "@/hooks/usePlayback";
 import { pausePlayback, playVersion } from "@/lib/player/commands";
 
 export function PlayButton({
@@ -14,7 +14,7 @@ export function PlayButton({
   inList?: boolean;
 }): ReactElement {
   const phase = usePlayback(version.id);
-  const isOn = phase === "playing" || phase === "buffering";
+  const isOn = offersPause(phase);
   return (
     <PlayToggle
       playing={isOn}
